@@ -1,0 +1,3 @@
+export { createI18n } from './createI18n'
+export { describeMessage, getMemberName } from './descriptions'
+export { chooseLanguage, LANGUAGES } from './languages'
