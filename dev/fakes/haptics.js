@@ -1,0 +1,11 @@
+export function createFakeHaptics() {
+  const vibrations = []
+
+  return {
+    vibrate(durationsMs) {
+      vibrations.push(durationsMs)
+    },
+
+    vibrations
+  }
+}

@@ -1,0 +1,28 @@
+/** Every permission starts as granted. As on a phone, only a `denied` permission shows a prompt. */
+export function createFakePermissions() {
+  const statuses = { location: 'granted', notifications: 'granted', camera: 'granted', bluetooth: 'granted' }
+  const promptAnswers = {}
+
+  const permissions = {
+    check: async (name) => statuses[name],
+    async request(name) {
+      permissions.requestedNames.push(name)
+      if (statuses[name] === 'denied') statuses[name] = promptAnswers[name] ?? 'granted'
+      return statuses[name]
+    },
+    async openSettings() {
+      permissions.settingsOpenCount += 1
+    },
+
+    requestedNames: [],
+    settingsOpenCount: 0,
+    getStatus: (name) => statuses[name],
+    setStatus(name, status) {
+      statuses[name] = status
+    },
+    setPromptAnswer(name, status) {
+      promptAnswers[name] = status
+    }
+  }
+  return permissions
+}
