@@ -38,7 +38,7 @@ export function createFakeNotifications({ clock }) {
       for (const id of scheduled.keys()) unschedule(id)
       displayed.clear()
     },
-    getDisplayed: async () => [...displayed.values()].map(({ id, target }) => ({ id, target })),
+    getDisplayedIds: async () => [...displayed.keys()],
     onPress: (listener) => presses.subscribe(listener),
     getSosSettings: async () => sosSettings,
     async openSosSettings() {

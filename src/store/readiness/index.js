@@ -1,0 +1,11 @@
+export { refreshReadiness, setListeningEnabled, TEST_ALARM_DELAY_SECONDS, testAlarmRequested } from './actions'
+export { selectFailedCheckCount, selectHasReadinessProblem, selectReadinessChecks } from './checks'
+export {
+  readinessReducer as default,
+  selectDeviceSettings,
+  selectIsListeningEnabled,
+  selectIsSosAnnounced,
+  sosAnnounced
+} from './readinessSlice'
+
+export const PERSISTED_KEYS = ['listeningChoice', 'announcedSosSessions']
