@@ -37,7 +37,7 @@ export class FakeDatabase {
   /** Returns the appended event, or null when every receipt is already stored. */
   appendReceipts(groupId, receipts) {
     const { receiptKeys } = this.getLog(groupId)
-    const newReceipts = receipts.filter(receipt => !receiptKeys.has(getReceiptKey(receipt)))
+    const newReceipts = receipts.filter((receipt) => !receiptKeys.has(getReceiptKey(receipt)))
     return newReceipts.length > 0 ? this.appendEvent(groupId, { type: 'receipt', receipts: newReceipts }) : null
   }
 
@@ -60,7 +60,7 @@ export class FakeDatabase {
 
   expireEvents(cutoffMs) {
     for (const [groupId, log] of this.logsByGroupId) {
-      const lastExpiredIndex = log.events.findLastIndex(event => Date.parse(event.storedAt) < cutoffMs)
+      const lastExpiredIndex = log.events.findLastIndex((event) => Date.parse(event.storedAt) < cutoffMs)
       const retainedEvents = log.events.slice(lastExpiredIndex + 1)
       this.logsByGroupId.set(groupId, createLog(log.logEpoch, log.headSequence, retainedEvents))
     }
@@ -81,7 +81,7 @@ export class FakeDatabase {
   restoreSnapshot(snapshot, rotateEpochs) {
     this.secretsByDeviceId = new Map(snapshot.devices)
     this.logsByGroupId = new Map(
-      snapshot.logs.map(log => [
+      snapshot.logs.map((log) => [
         log.groupId,
         createLog(rotateEpochs ? this.createEpoch() : log.logEpoch, log.headSequence, log.events)
       ])
@@ -101,7 +101,7 @@ export function getReceiptKey({ messageId, memberId }) {
 
 function createLog(logEpoch, headSequence, events) {
   const log = { logEpoch, headSequence, events: [], messagesById: new Map(), receiptKeys: new Set() }
-  events.forEach(event => indexEvent(log, event))
+  events.forEach((event) => indexEvent(log, event))
   return log
 }
 
@@ -110,6 +110,6 @@ function indexEvent(log, event) {
   if (event.type === 'message') {
     log.messagesById.set(event.id, event)
   } else {
-    event.receipts.forEach(receipt => log.receiptKeys.add(getReceiptKey(receipt)))
+    event.receipts.forEach((receipt) => log.receiptKeys.add(getReceiptKey(receipt)))
   }
 }

@@ -19,7 +19,7 @@ export function createFakeServer({ clock, heartbeatMs = 120_000 }) {
     openSocket: (_url, headers) => socketApi.openSocket(headers),
 
     /** Returns the retained `message` and `receipt` events of a group, in sequence order. */
-    listEvents: groupId => [...database.getLog(groupId).events],
+    listEvents: (groupId) => [...database.getLog(groupId).events],
     listDeviceIds: () => [...database.secretsByDeviceId.keys()],
     listStatsEvents: () => [...statsEvents],
     countSockets: () => socketApi.connections.size,

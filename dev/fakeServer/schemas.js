@@ -97,7 +97,7 @@ export function isValidGroupToken(groupId, accessToken) {
   if (!secretSchema.safeParse(accessToken).success) return false
 
   const binaryToken = atob(accessToken.replaceAll('-', '+').replaceAll('_', '/'))
-  const digest = sha256(Uint8Array.from(binaryToken, character => character.charCodeAt(0))).slice(0, 16)
+  const digest = sha256(Uint8Array.from(binaryToken, (character) => character.charCodeAt(0))).slice(0, 16)
   digest[6] = (digest[6] & 0x0f) | 0x80
   digest[8] = (digest[8] & 0x3f) | 0x80
   return bytesToHex(digest) === groupId.replaceAll('-', '')

@@ -34,7 +34,7 @@ export class FakeSocketApi {
       socket: createSocketPair({
         onOpen: () =>
           connection.deviceId ? this.resetHeartbeat(connection) : connection.socket.close(CLOSE_UNAUTHENTICATED),
-        onText: text => this.receiveText(connection, text),
+        onText: (text) => this.receiveText(connection, text),
         onClose: () => {
           this.clearHeartbeat(connection)
           this.connections.delete(connection)
@@ -47,8 +47,8 @@ export class FakeSocketApi {
 
   /** Closes every socket and drops the receipts that are not stored yet, as a process exit does. */
   closeSockets(code) {
-    this.connections.forEach(connection => connection.socket.close(code))
-    this.receiptBatchesByGroupId.forEach(batch => this.clock.clearTimeout(batch.timer))
+    this.connections.forEach((connection) => connection.socket.close(code))
+    this.receiptBatchesByGroupId.forEach((batch) => this.clock.clearTimeout(batch.timer))
     this.receiptBatchesByGroupId.clear()
   }
 
@@ -85,14 +85,14 @@ export class FakeSocketApi {
 
   handleFrame(connection, frame) {
     if (frame.type === 'join') this.joinGroups(connection, frame.groups)
-    if (frame.type === 'leave') frame.groupIds.forEach(groupId => connection.groupIds.delete(groupId))
+    if (frame.type === 'leave') frame.groupIds.forEach((groupId) => connection.groupIds.delete(groupId))
     if (frame.type === 'receipt') this.queueReceipts(connection, frame)
     if (frame.type === 'ping') this.sendPong(connection)
   }
 
   joinGroups(connection, groups) {
-    const validGroups = groups.filter(group => isValidGroupToken(group.groupId, group.accessToken))
-    const groupIds = new Set(validGroups.map(group => group.groupId))
+    const validGroups = groups.filter((group) => isValidGroupToken(group.groupId, group.accessToken))
+    const groupIds = new Set(validGroups.map((group) => group.groupId))
     const allGroupIds = new Set([...connection.groupIds, ...groupIds])
     if (allGroupIds.size > MAX_GROUPS_PER_SOCKET) {
       throw new ApiError(400, 'invalid', `groups: A socket joins at most ${MAX_GROUPS_PER_SOCKET} groups.`, 'groups')
@@ -140,7 +140,7 @@ export class FakeSocketApi {
   }
 
   getHeads(groupIds) {
-    return [...groupIds].map(groupId => this.database.getHead(groupId))
+    return [...groupIds].map((groupId) => this.database.getHead(groupId))
   }
 }
 

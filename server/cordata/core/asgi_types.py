@@ -1,0 +1,8 @@
+from collections.abc import Awaitable, Callable
+from typing import Any
+
+Scope = dict[str, Any]
+AsgiMessage = dict[str, Any]
+Receive = Callable[[], Awaitable[AsgiMessage]]
+Send = Callable[[AsgiMessage], Awaitable[None]]
+AsgiApplication = Callable[..., Awaitable[None]]

@@ -1,0 +1,20 @@
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import ParamSpec, TypeVar
+
+from channels.db import database_sync_to_async
+from django.conf import settings
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+executor = ThreadPoolExecutor(settings.SOCKET_THREAD_COUNT, thread_name_prefix="socket-database")
+
+
+async def run_in_database_thread(
+    function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> Result:
+    """Channels' default is one thread for all sockets, where a slow query delays every group."""
+    async_function = database_sync_to_async(function, thread_sensitive=False, executor=executor)
+    result: Result = await async_function(*args, **kwargs)
+    return result
