@@ -1,0 +1,34 @@
+import { View } from 'react-native'
+
+import { useStyles } from '../styles'
+import { useIsCompact } from './hooks/useIsCompact'
+import { Illustration } from './Illustration'
+
+/** A centred card over a ridge that continues the header. Place it first in an unpadded Screen. */
+export function HeroCard({ children }) {
+  const styles = useStyles(createStyles)
+  const isCompact = useIsCompact()
+
+  return (
+    <View>
+      <Illustration name="invite" style={styles.backdrop} />
+      <View style={[styles.card, isCompact && styles.compactCard]}>{children}</View>
+    </View>
+  )
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  backdrop: { position: 'absolute', top: 0, backgroundColor: colors.appBar },
+  card: {
+    gap: spacing(2),
+    marginTop: 16,
+    marginHorizontal: 32,
+    paddingHorizontal: 16,
+    paddingVertical: 20,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface
+  },
+  compactCard: { marginHorizontal: 20 }
+})

@@ -1,0 +1,48 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+
+import { useAppTheme, useStyles } from '../styles'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { TONES } from './tones'
+
+export const ROUTE_ICONS = { internet: 'web', radio: 'access-point' }
+const ON_SOS_TONE = { background: 'onSos', content: 'sos' }
+
+export function RouteBadge({ route, hasLabel = false, isOnSos = false, trailingIcon, style }) {
+  const { t } = useTranslation()
+  const { colors } = useAppTheme()
+  const styles = useStyles(createStyles)
+  const { background, content } = isOnSos ? ON_SOS_TONE : TONES[route]
+  const label = t(`common:routes.${route}`)
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.badge, hasLabel && styles.labelledBadge, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={ROUTE_ICONS[route]} size={hasLabel ? 18 : 16} color={content} />
+      {hasLabel && (
+        <Text variant="labelMedium" color={content}>
+          {label}
+        </Text>
+      )}
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
+    </View>
+  )
+}
+
+const createStyles = ({ radii }) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    borderRadius: radii.pill
+  },
+  labelledBadge: { minHeight: 28, paddingLeft: 8, paddingRight: 10 }
+})

@@ -1,0 +1,88 @@
+import { createContext, useContext, useState } from 'react'
+import { View } from 'react-native'
+
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useAppTheme, useStyles } from '../styles'
+
+/** The elements that every screen shows under its header. They are built from this kit, so the navigator provides them. */
+export const ScreenBannerContext = createContext({ sosBanner: null, storageBanner: null })
+
+// Keeps a focused field's error message visible too.
+const FOCUSED_FIELD_CLEARANCE = 64
+
+export function Screen({
+  header,
+  footer,
+  scrollable = true,
+  padded = true,
+  hasSosBanner = true,
+  hasBottomInset = true,
+  contentStyle,
+  scrollRef,
+  children
+}) {
+  const { spacing } = useAppTheme()
+  const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
+  const { sosBanner, storageBanner } = useContext(ScreenBannerContext)
+  const [footerHeight, setFooterHeight] = useState(0)
+  const contentInset = hasBottomInset && !footer ? insets.bottom : 0
+
+  const topBars = (
+    <>
+      {header}
+      {hasSosBanner && sosBanner}
+      {storageBanner}
+    </>
+  )
+  const footerBar = footer && (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 8) + 8 }]}
+    >
+      {footer}
+    </View>
+  )
+
+  // The open keyboard covers the bottom inset, so both layouts subtract the inset from its height.
+  if (!scrollable) {
+    return (
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+        {topBars}
+        <View style={[styles.fill, { marginBottom: contentInset }, contentStyle]}>{children}</View>
+        {footerBar}
+      </KeyboardAvoidingView>
+    )
+  }
+
+  return (
+    <View style={styles.screen}>
+      {topBars}
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View
+          style={[styles.content, padded && styles.padded, { paddingBottom: contentInset + spacing(2) }, contentStyle]}
+        >
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footerBar && <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerBar}</KeyboardStickyView>}
+    </View>
+  )
+}
+
+const createStyles = ({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing(2) },
+  padded: { paddingHorizontal: 16, paddingTop: spacing(2) },
+  footer: { gap: spacing(1), paddingHorizontal: 16, paddingTop: 8, backgroundColor: colors.background }
+})

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react'
+
+export const NoticeContext = createContext(null)
+
+/** Returns `showNotice(text, { action })`, which shows a snackbar. */
+export function useNotice() {
+  return useContext(NoticeContext)
+}
