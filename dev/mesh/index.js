@@ -1,0 +1,2 @@
+export { createFakeBle } from './fakeBle'
+export { createFakeMesh } from './fakeMesh'
