@@ -1,0 +1,1 @@
+export const createMeshError = (reason, message) => Object.assign(new Error(message), { reason })

@@ -1,0 +1,1 @@
+export { createMeshLink } from './meshLink'
