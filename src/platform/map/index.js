@@ -1,0 +1,3 @@
+import { GoogleTerrainMap } from './GoogleTerrainMap'
+
+export const createTerrainMap = () => GoogleTerrainMap

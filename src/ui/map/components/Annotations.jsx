@@ -1,0 +1,31 @@
+import { G, Rect, Text } from 'react-native-svg'
+
+import { useAppTheme } from '../../../styles'
+import { ANNOTATION_FONT_SIZE } from '../layout/scene'
+
+/** The coordinates of the grid lines and the distances of the rings. */
+export function Annotations({ annotations }) {
+  const { colors, fonts } = useAppTheme()
+
+  return annotations.map(({ id, kind, text, box }) => (
+    <G key={id} transform={`translate(${box.left} ${box.top})`}>
+      <Rect
+        width={box.width}
+        height={box.height}
+        rx={box.height / 2}
+        fill={kind === 'ring' ? colors.background : colors.secondaryContainer}
+        fillOpacity={kind === 'ring' ? 1 : 0.6}
+      />
+      <Text
+        x={box.width / 2}
+        y={ANNOTATION_FONT_SIZE}
+        textAnchor="middle"
+        fontFamily={fonts.medium.fontFamily}
+        fontSize={ANNOTATION_FONT_SIZE}
+        fill={kind === 'ring' ? colors.primary : colors.secondary}
+      >
+        {text}
+      </Text>
+    </G>
+  ))
+}

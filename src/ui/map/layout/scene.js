@@ -1,0 +1,110 @@
+import { getMetersPerDp, projectPosition } from './camera'
+import { getDistanceRings, getGrid } from './grid'
+import { doBoxesOverlap, estimateTextWidth, getCenteredBox, listBoxesAround, placeLabels } from './labels'
+import { getSymbolKind, listLabelTexts, SYMBOL_SIZES } from './symbols'
+
+export const LABEL_FONT_SIZE = 14
+export const LABEL_LINE_HEIGHT = 20
+export const LABEL_PADDING = { x: 8, y: 2 }
+export const MAX_LABEL_WIDTH = 200
+export const ANNOTATION_FONT_SIZE = 12
+
+const ANNOTATION_HEIGHT = 16
+const ANNOTATION_INSET = 5
+
+// Compass bearings at which a ring's distance can be written, in order of preference.
+const RING_LABEL_BEARINGS = [45, 315, 135, 225, 0, 180, 90, 270]
+
+// A smaller accuracy circle would be hidden by its symbol.
+const MIN_ACCURACY_RADIUS = 14
+
+function getLabelSize({ title, detail }, fontScale) {
+  const textWidth = estimateTextWidth(detail ? `${title} · ${detail}` : title, LABEL_FONT_SIZE * fontScale)
+  return {
+    width: Math.min(MAX_LABEL_WIDTH * fontScale, textWidth + 2 * LABEL_PADDING.x + 2),
+    height: LABEL_LINE_HEIGHT * fontScale + 2 * LABEL_PADDING.y + 2
+  }
+}
+
+const getAnnotationSize = (text) => ({
+  width: estimateTextWidth(text, ANNOTATION_FONT_SIZE) + 6,
+  height: ANNOTATION_HEIGHT
+})
+
+function listRingAnnotations(ring, center, formatDistance) {
+  const text = formatDistance(ring.meters)
+  return RING_LABEL_BEARINGS.map((bearing) => {
+    const radians = (bearing * Math.PI) / 180
+    const point = { x: center.x + ring.radius * Math.sin(radians), y: center.y - ring.radius * Math.cos(radians) }
+    return { id: `ring:${ring.meters}`, kind: 'ring', text, box: getCenteredBox(point, getAnnotationSize(text)) }
+  })
+}
+
+/** Longitudes along the top edge and latitudes along the left edge, each beside its line. */
+export function listGridAnnotations({ meridians, parallels, decimalCount }, formatAxis) {
+  function createAnnotations(lines, axis, getOrigin) {
+    return lines
+      .filter((line) => line.isMajor)
+      .map((line) => {
+        const text = formatAxis(line.degrees, axis, decimalCount)
+        return [{ id: `${axis}:${text}`, kind: 'grid', text, box: { ...getOrigin(line), ...getAnnotationSize(text) } }]
+      })
+  }
+  return [
+    ...createAnnotations(meridians, 'lon', ({ x }) => ({ left: x + 1, top: ANNOTATION_INSET })),
+    ...createAnnotations(parallels, 'lat', ({ y }) => ({ left: ANNOTATION_INSET, top: y - ANNOTATION_HEIGHT - 1 }))
+  ]
+}
+
+/** The radius in dp of the circle that shows the accuracy of `position`, or 0 when it is too small to see. */
+export function getAccuracyRadius(position, zoom) {
+  const radius = (position.accuracy ?? 0) / getMetersPerDp({ lat: position.lat, zoom })
+  return radius < MIN_ACCURACY_RADIUS ? 0 : radius
+}
+
+/**
+ * Everything that the grid map draws in `viewport`, in dp. `clusters` are in order of priority for labels.
+ * No label or annotation overlaps a symbol, another text or one of `obstacles`; one that has no room is left out.
+ */
+export function layOutScene({ viewport, clusters, ownMarker, obstacles, fontScale, texts }) {
+  const viewportBox = { left: 0, top: 0, width: viewport.width, height: viewport.height }
+
+  function createSymbol(position, kind, properties) {
+    const point = projectPosition(viewport, position)
+    const accuracyRadius = kind === 'cluster' ? 0 : getAccuracyRadius(position, viewport.camera.zoom)
+    return { ...properties, kind, point, accuracyRadius, box: getCenteredBox(point, SYMBOL_SIZES[kind]) }
+  }
+
+  const isInView = (symbol) => doBoxesOverlap(symbol.box, viewportBox)
+  const own = ownMarker && createSymbol(ownMarker.position, 'own', { id: 'own' })
+  const symbols = clusters
+    .map((cluster) => createSymbol(cluster.position, getSymbolKind(cluster), { id: cluster.id, cluster }))
+    .filter(isInView)
+  const labelledSymbols = own && isInView(own) ? [...symbols, own] : symbols
+
+  const labelCandidates = labelledSymbols.map(({ id, box: symbolBox, cluster }) =>
+    listLabelTexts(cluster ?? { markers: [ownMarker] }).flatMap((text) =>
+      listBoxesAround(symbolBox, getLabelSize(text, fontScale)).map((box) => ({ id, ...text, box }))
+    )
+  )
+
+  const grid = getGrid(viewport)
+  const rings = own ? getDistanceRings(viewport, ownMarker.position) : []
+  const placedTexts = placeLabels(
+    [
+      ...labelCandidates,
+      ...listGridAnnotations(grid, texts.formatAxis),
+      ...rings.map((ring) => listRingAnnotations(ring, own.point, texts.formatDistance))
+    ],
+    { area: viewport, obstacles: [...obstacles, ...labelledSymbols.map((symbol) => symbol.box)] }
+  )
+
+  return {
+    grid,
+    rings,
+    own,
+    symbols,
+    labels: placedTexts.slice(0, labelCandidates.length).filter(Boolean),
+    annotations: placedTexts.slice(labelCandidates.length).filter(Boolean)
+  }
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native'
+
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+
+import { useStyles } from '../../../styles'
+import { TrailMap } from '../TrailMap'
+
+const PANEL_OVERLAP = 24
+const MIN_SWIPE_DISTANCE = 16
+
+/** A map above a panel. The expanded panel replaces the map; a swipe on `header` expands or collapses it. */
+export function MapWithPanel({ mapProps, isExpanded, onExpandedChange, header, children }) {
+  const styles = useStyles(createStyles)
+  const swipe = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
+    onDeactivate: ({ translationY }) => onExpandedChange(translationY < 0)
+  })
+
+  return (
+    <>
+      {!isExpanded && <TrailMap {...mapProps} isTerrainAllowed bottomInset={PANEL_OVERLAP} style={styles.map} />}
+      <View style={[styles.panel, !isExpanded && styles.overlappingPanel]}>
+        <GestureDetector gesture={swipe}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            {header}
+          </View>
+        </GestureDetector>
+        {children}
+      </View>
+    </>
+  )
+}
+
+const createStyles = ({ colors, radii, shadow }) => ({
+  map: { flex: 6, marginBottom: -PANEL_OVERLAP },
+  panel: { flex: 5, backgroundColor: colors.surface },
+  overlappingPanel: { ...shadow, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: { alignSelf: 'center', width: 36, height: 4, marginTop: 8, borderRadius: 2, backgroundColor: colors.outline }
+})
