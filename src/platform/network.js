@@ -1,0 +1,30 @@
+import NetInfo from '@react-native-community/netinfo'
+
+/** `onActivity` runs when data arrives on a socket or the connection changes. */
+export function createNetwork({ onActivity }) {
+  // By default NetInfo polls a Google server to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
+
+  return {
+    fetch: (request) => fetch(request),
+
+    openSocket(url, headers) {
+      const socket = new WebSocket(url, null, { headers })
+      socket.addEventListener('message', onActivity)
+      return socket
+    },
+
+    /** Reports the current state first, then each change of connection or of its type (Wi-Fi, cellular). */
+    onChange(listener) {
+      let lastKey = null
+      // NetInfo also fires when only the signal strength changes.
+      return NetInfo.addEventListener(({ isConnected, type }) => {
+        const key = `${type}:${isConnected}`
+        if (isConnected === null || key === lastKey) return
+        lastKey = key
+        onActivity()
+        listener(isConnected)
+      })
+    }
+  }
+}
