@@ -1,0 +1,1 @@
+export { SosChecklistScreen } from './SosChecklistScreen'

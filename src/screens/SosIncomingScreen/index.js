@@ -1,0 +1,1 @@
+export { SosIncomingScreen } from './SosIncomingScreen'

@@ -1,0 +1,51 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectGroupConnectivity, selectRadioWaitReason } from '../../../store/connectivity'
+import { selectOwnSosAlert } from '../../../store/sos'
+import { InfoNote, useStyles } from '../../../ui'
+import { CallEmergencyButton, ChecklistLink, EmergencyReminder, OwnPositionCard, ReplyList } from '../../../ui/sos'
+import { ActiveSosStatus } from './ActiveSosStatus'
+import { CancelSosButton } from './CancelSosButton'
+import { ReachCard } from './ReachCard'
+import { TextContactsButton } from './TextContactsButton'
+
+export function ActiveSos({ session }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const alert = useSelector((state) => selectOwnSosAlert(state, session))
+  const connectivity = useSelector((state) => selectGroupConnectivity(state, session.groupId))
+  const isRadioPaused = useSelector(selectRadioWaitReason) === 'dutyCycle'
+
+  return (
+    <>
+      <ActiveSosStatus session={session} alert={alert} connectivity={connectivity} />
+      {!connectivity.internet && !connectivity.radio && (
+        <InfoNote tone="error" icon="cloud-off-outline" title={t('sos:active.noRouteTitle')}>
+          {t('sos:active.noRouteDetail')}
+        </InfoNote>
+      )}
+      {connectivity.radio && isRadioPaused && (
+        <InfoNote tone="radio" icon="timer-sand" title={t('sos:active.dutyCycleTitle')}>
+          {t('sos:active.dutyCycleDetail')}
+        </InfoNote>
+      )}
+      {alert && <ReachCard message={alert.message} />}
+      {alert && <ReplyList alert={alert} />}
+      <OwnPositionCard title={t('sos:position.own')} />
+      <View style={styles.actions}>
+        <EmergencyReminder />
+        <CallEmergencyButton />
+        <TextContactsButton />
+        <CancelSosButton />
+      </View>
+      <ChecklistLink />
+    </>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing(1) }
+})

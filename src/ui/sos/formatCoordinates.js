@@ -1,0 +1,15 @@
+const DECIMAL_COUNT = 5
+
+function formatAxis(degrees, hemisphere, t) {
+  const letter = t ? t(`sos:hemisphere.${hemisphere}`) : hemisphere.toUpperCase()
+  return `${Math.abs(degrees).toFixed(DECIMAL_COUNT)}° ${letter}`
+}
+
+/** Returns ['46.50390° N', '12.04617° E'], with the hemisphere letters of `t` when it is given. */
+export function formatCoordinateLines({ lat, lon }, t) {
+  return [formatAxis(lat, lat < 0 ? 's' : 'n', t), formatAxis(lon, lon < 0 ? 'w' : 'e', t)]
+}
+
+export function formatCoordinates(position, t) {
+  return formatCoordinateLines(position, t).join(', ')
+}
