@@ -31,16 +31,11 @@ export function startPositionReports({ platform, store, startListening }) {
     }
   }
 
-  async function reportIfDue(session) {
+  function reportIfDue(session) {
     const lastReportedFixTime = lastReportedFixTimes.get(session) ?? -Infinity
     if (Math.abs(lastFix.at - lastReportedFixTime) < REPORT_INTERVAL_MS) return
     lastReportedFixTimes.set(session, lastFix.at)
-    try {
-      await store.dispatch(sendPositionReport(session.groupId, lastFix))
-    } catch {
-      // The next fix is due at once.
-      lastReportedFixTimes.delete(session)
-    }
+    store.dispatch(sendPositionReport(session.groupId, lastFix))
   }
 
   function handleFix(fix) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { MAX_FIX_AGE_MS } from '../../../protocol/positions'
+import { isPositionFresh } from '../../../store/location'
 import { MINUTE_MS } from '../../../tools/durations'
 import { useFormat, useNow } from '../..'
 
@@ -11,7 +11,7 @@ export function useOwnMarker(position) {
   const now = useNow(MINUTE_MS)
   if (!position) return null
 
-  const isOld = now - position.at > MAX_FIX_AGE_MS
+  const isOld = !isPositionFresh(position, now)
   const detail = isOld ? formatAge(position.at, now) : undefined
   return { id: 'own', kind: 'own', name: t('maps:map.you'), position, isOld, detail }
 }

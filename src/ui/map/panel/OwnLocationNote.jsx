@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { InfoNote } from '../..'
-import { selectLocationErrorReason } from '../../../store/location'
+import { InfoNote, useFormat } from '../..'
+import { isPositionFresh, selectLocationErrorReason } from '../../../store/location'
 
 const NOTE_STYLE = { marginHorizontal: 16, marginVertical: 4 }
 
-/** Explains why the user's own dot and the distances are missing. `permission` comes from usePermission. */
-export function OwnLocationNote({ permission, ownPosition }) {
+/** Explains why the user's own dot and the distances are missing or out of date. `permission` comes from usePermission. */
+export function OwnLocationNote({ permission, ownPosition, now }) {
   const { t } = useTranslation()
+  const { formatAge } = useFormat()
   const errorReason = useSelector(selectLocationErrorReason)
   const noteProps = { tone: 'muted', icon: 'crosshairs-off', style: NOTE_STYLE }
 
@@ -26,10 +27,10 @@ export function OwnLocationNote({ permission, ownPosition }) {
   if (permission.status === 'unavailable' || errorReason === 'unavailable') {
     return <InfoNote {...noteProps}>{t('maps:location.switchedOff')}</InfoNote>
   }
-  if (permission.status === 'granted' && !ownPosition) {
+  if (permission.status === 'granted' && !(ownPosition && isPositionFresh(ownPosition, now))) {
     return (
       <InfoNote {...noteProps} icon="crosshairs-question">
-        {t('maps:location.searching')}
+        {ownPosition ? t('maps:location.old', { age: formatAge(ownPosition.at, now) }) : t('maps:location.searching')}
       </InfoNote>
     )
   }

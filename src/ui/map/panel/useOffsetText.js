@@ -9,7 +9,7 @@ export function useOffsetText(offset) {
   const { formatCompassPoint, formatDistance } = useFormat()
   if (!offset) return null
 
-  return t('maps:position.offset', {
+  return t('sos:incoming.distance', {
     distance: formatDistance(offset.distanceMeters),
     direction: formatCompassPoint(getCompassPoint(offset.bearingDegrees))
   })

@@ -1,0 +1,1 @@
+export { GroupMapScreen } from './GroupMapScreen'
