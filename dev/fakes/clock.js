@@ -1,6 +1,7 @@
-import { DAY_MS } from '../../src/tools/durations'
+import { DAY_MS, MINUTE_MS } from '../../src/tools/durations'
 
 const DEFAULT_START_TIME = Date.UTC(2027, 6, 10, 8, 0)
+const POLL_INTERVAL_MS = 20
 
 // Captured at import, so that Jest's fake timers cannot stall the virtual clock.
 const scheduleMacrotask = globalThis.setImmediate ?? ((callback) => globalThis.scheduler.postTask(callback))
@@ -8,11 +9,27 @@ const scheduleMacrotask = globalThis.setImmediate ?? ((callback) => globalThis.s
 /** Resolves after every pending promise continuation has run. */
 const drainMicrotasks = () => new Promise((resolve) => scheduleMacrotask(resolve))
 
-export const createRealClock = () => ({
-  now: () => Date.now(),
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
-  clearTimeout: (timeoutId) => clearTimeout(timeoutId)
-})
+/** The system clock, with the same `advance` and `runUntil` as the virtual one. */
+export function createRealClock() {
+  const advance = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs))
+
+  async function runUntil(condition, timeoutMs = MINUTE_MS) {
+    if (typeof condition !== 'function') return condition
+    const endTime = Date.now() + timeoutMs
+    while (!(await condition())) {
+      if (Date.now() > endTime) throw new Error(`Condition still false after ${timeoutMs} ms: ${condition}`)
+      await advance(POLL_INTERVAL_MS)
+    }
+  }
+
+  return {
+    now: () => Date.now(),
+    setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
+    clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+    advance,
+    runUntil
+  }
+}
 
 /** A clock that moves only in `advance` and `runUntil`. Timers with equal due times run in creation order. */
 export function createVirtualClock(startTime = DEFAULT_START_TIME) {

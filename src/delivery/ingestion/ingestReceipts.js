@@ -1,0 +1,39 @@
+import { insertLoggedReceipts, insertReceipt, markMessagesReached } from '../../store/db/receipts'
+import { getHeardChanges, updateMember } from '../../store/members'
+import { MINUTE_MS } from '../../tools/durations'
+
+// `lastHeardAt` is shown in minutes, so a receipt updates it only when it is this much newer.
+const LAST_HEARD_RESOLUTION_MS = MINUTE_MS
+
+async function markReached({ query, group, changedIds }, messageIds) {
+  if (messageIds.length === 0) return
+  await markMessagesReached(query, group.id, messageIds)
+  messageIds.forEach((messageId) => changedIds.add(messageId))
+}
+
+/** Stores the receipts of an event that the server logged at `storedAt`. */
+export async function ingestLoggedReceipts(transaction, receipts, storedAt) {
+  const { query, group, now } = transaction
+  await insertLoggedReceipts(query, group.id, receipts, storedAt)
+  await markReached(transaction, [...new Set(receipts.map(({ messageId }) => messageId))])
+
+  // A radio receipt may have been uploaded by another member, long after its own member was last heard.
+  const memberIds = new Set(receipts.filter(({ via }) => via === 'internet').map(({ memberId }) => memberId))
+  memberIds.delete(group.memberId)
+  for (const memberId of memberIds) {
+    await updateMember(transaction, memberId, (member, { isNew }) => {
+      const isStale = !isNew && Math.min(storedAt, now) - member.lastHeardAt >= LAST_HEARD_RESOLUTION_MS
+      return isStale && getHeardChanges(member, storedAt, now)
+    })
+  }
+}
+
+/** Stores proof, received by radio, that `memberId` has the messages `messageIds`. */
+export async function ingestRadioReceipts(transaction, memberId, messageIds) {
+  const { query, group, now } = transaction
+  const newIds = []
+  for (const messageId of messageIds) {
+    if (await insertReceipt(query, group.id, { messageId, memberId, via: 'radio', at: now })) newIds.push(messageId)
+  }
+  await markReached(transaction, newIds)
+}

@@ -1,0 +1,126 @@
+import { decryptEnvelope } from '../../protocol/envelope'
+import { readCursor, saveCursor } from '../../store/db/cursors'
+import { requeueOwnUploads } from '../../store/db/outgoingMessages'
+import { requeueReceipts } from '../../store/db/receipts'
+import { updateMember } from '../../store/members'
+import { updateGroup } from '../../store/messages'
+import { DAY_MS, toEpochSeconds } from '../../tools/durations'
+import { createTask } from '../../tools/task'
+import { ingestLoggedReceipts, ingestPayload } from '../ingestion'
+
+const LOG_RETENTION_MS = 30 * DAY_MS
+const MAX_BUFFERED_EVENT_COUNT = 200
+
+/** The buffered `events` that follow `sequence` without a gap. */
+function takeConsecutive(events, sequence) {
+  const consecutiveEvents = []
+  while (events.has(sequence + consecutiveEvents.length + 1)) {
+    consecutiveEvents.push(events.get(sequence + consecutiveEvents.length + 1))
+  }
+  return consecutiveEvents
+}
+
+/** Queues what this phone had given the server. Reading the restored log takes out what the server still has. */
+async function requeueAfterRestore(transaction) {
+  const { query, group, now } = transaction
+  await requeueOwnUploads(query, group.id, now - LOG_RETENTION_MS)
+  await requeueReceipts(query, group.id, group.memberId, now - LOG_RETENTION_MS)
+  await updateMember(transaction, group.memberId, (self, { isNew }) => !isNew && { needsUpload: true })
+}
+
+/**
+ * Stores one group's server log in sequence order. The socket is best effort, so a skipped sequence or
+ * a head that differs from the cursor is settled over HTTP. The cursor is committed with the events it covers.
+ */
+export function createLogReader({ platform, store, api, keyring, database }, groupId) {
+  const bufferedEvents = new Map()
+  const task = createTask(platform.clock, readLog)
+  let reportedHead = null
+
+  async function ingestEvent(transaction, event, cursor) {
+    const storedAt = Date.parse(event.storedAt)
+    if (event.type === 'receipt') return ingestLoggedReceipts(transaction, event.receipts, storedAt)
+    if (event.type !== 'message') return
+
+    const { key } = keyring.getGroupKeys(groupId)
+    const payload = decryptEnvelope(platform.crypto, { key, groupId, id: event.id, ciphertext: event.ciphertext })
+    if (!payload) return
+    const { joinedAt } = transaction.group
+    const predatesJoin = payload.t < toEpochSeconds(joinedAt) && storedAt < joinedAt
+    const isHistory = event.sequence <= cursor.historySequence && predatesJoin
+    await ingestPayload(transaction, payload, { route: 'internet', isHistory })
+  }
+
+  const storeEvents = (events, cursor) =>
+    store.dispatch(
+      updateGroup(groupId, async (transaction) => {
+        for (const event of events) await ingestEvent(transaction, event, cursor)
+        await saveCursor(transaction.query, groupId, cursor)
+      })
+    )
+
+  async function restartLog({ logEpoch, headSequence }) {
+    bufferedEvents.clear()
+    await store.dispatch(
+      updateGroup(groupId, async (transaction) => {
+        await requeueAfterRestore(transaction)
+        await saveCursor(transaction.query, groupId, { logEpoch, sequence: 0, historySequence: headSequence })
+      })
+    )
+  }
+
+  async function fetchToHead(isStopped) {
+    for (;;) {
+      const cursor = await readCursor(database.query, groupId)
+      if (isStopped() || !api.socket.isOnline()) return
+      const page = await api.getEvents(groupId, cursor?.sequence ?? 0)
+      if (isStopped()) return
+
+      if (cursor && (page.logEpoch !== cursor.logEpoch || page.headSequence < cursor.sequence)) {
+        await restartLog(page)
+        continue
+      }
+      const historySequence = cursor?.historySequence ?? page.headSequence
+      await storeEvents(page.events, { logEpoch: page.logEpoch, sequence: page.lastSequence, historySequence })
+      if (page.lastSequence >= page.headSequence) return
+    }
+  }
+
+  /** Stores the buffered events that continue the log. Returns the cursor after them. */
+  async function storeBufferedEvents() {
+    const cursor = await readCursor(database.query, groupId)
+    if (!cursor) return null
+    const events = takeConsecutive(bufferedEvents, cursor.sequence)
+    const newCursor = { ...cursor, sequence: cursor.sequence + events.length }
+    if (events.length > 0) await storeEvents(events, newCursor)
+    for (const sequence of bufferedEvents.keys()) if (sequence <= newCursor.sequence) bufferedEvents.delete(sequence)
+    return newCursor
+  }
+
+  async function readLog({ isStopped }) {
+    const head = reportedHead
+    const highestSequence = Math.max(0, ...bufferedEvents.keys())
+    const cursor = await storeBufferedEvents()
+    const isAtHead = !head || (head.logEpoch === cursor?.logEpoch && head.headSequence === cursor.sequence)
+    if (!isAtHead || !cursor || cursor.sequence < highestSequence) {
+      // The fetch covers every event received so far.
+      bufferedEvents.clear()
+      await fetchToHead(isStopped)
+    }
+    if (reportedHead === head) reportedHead = null
+  }
+
+  return {
+    handleEvent(event) {
+      // An event that is not buffered leaves a gap, which the next event or head reveals.
+      if (bufferedEvents.size < MAX_BUFFERED_EVENT_COUNT) bufferedEvents.set(event.sequence, event)
+      task.request()
+    },
+    /** `head` is `{ logEpoch, headSequence }` from a `joined` or `pong` frame. */
+    handleHead(head) {
+      reportedHead = head
+      task.requestNow()
+    },
+    stop: task.stop
+  }
+}

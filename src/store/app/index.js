@@ -1,0 +1,3 @@
+export { default } from './appSlice'
+export * from './appSlice'
+export * from './actions/deleteAllData'

@@ -1,0 +1,2 @@
+export { default } from './connectivitySlice'
+export * from './connectivitySlice'

@@ -1,0 +1,2 @@
+export { default } from './draftsSlice'
+export * from './draftsSlice'

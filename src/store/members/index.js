@@ -1,0 +1,3 @@
+export { default } from './membersSlice'
+export * from './membersSlice'
+export * from './memberUpdates'

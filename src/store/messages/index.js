@@ -1,0 +1,5 @@
+export { getReach } from '../../protocol/reach'
+export { default } from './messagesSlice'
+export * from './messagesSlice'
+export * from './actions/updateGroup'
+export * from './actions/viewChat'

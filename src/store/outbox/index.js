@@ -1,0 +1,5 @@
+export { default } from './outboxSlice'
+export * from './outboxSlice'
+export * from './actions/changeQueuedMessage'
+export * from './actions/composeMessage'
+export * from './actions/sendMessage'

@@ -1,0 +1,3 @@
+export { default } from './profileSlice'
+export * from './profileSlice'
+export * from './actions/editProfile'
