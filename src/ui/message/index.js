@@ -1,0 +1,5 @@
+export { getReachIcon } from './deliveryStatus'
+export { IconLine } from './IconLine'
+export { MessageBubble } from './MessageBubble'
+export { formatDayAndTime, getListedTime, isSameDay } from './messageTime'
+export { useFadeOnChange } from './useFadeOnChange'
