@@ -10,6 +10,8 @@ import { createRuntime } from './src/runtime'
 // The runtime starts outside React: a launch by a service or by Bluetooth mounts no component.
 const runtime = createRuntime(createNativePlatform())
 runtime.start()
+// iOS can launch the app before the first unlock, when no storage is readable. A started runtime ignores this.
+runtime.platform.appState.onChange((isActive) => isActive && runtime.start())
 
 registerHeadlessTask()
 AppRegistry.registerComponent(appName, () => createRootComponent(App, runtime))

@@ -2,6 +2,7 @@
 export function createFakePermissions() {
   const statuses = { location: 'granted', notifications: 'granted', camera: 'granted', bluetooth: 'granted' }
   const promptAnswers = {}
+  let isLocationPrecise = true
 
   const permissions = {
     check: async (name) => statuses[name],
@@ -10,6 +11,7 @@ export function createFakePermissions() {
       if (statuses[name] === 'denied') statuses[name] = promptAnswers[name] ?? 'granted'
       return statuses[name]
     },
+    hasPreciseLocation: async () => isLocationPrecise,
     async openSettings() {
       permissions.settingsOpenCount += 1
     },
@@ -19,6 +21,9 @@ export function createFakePermissions() {
     getStatus: (name) => statuses[name],
     setStatus(name, status) {
       statuses[name] = status
+    },
+    setLocationPrecise(value) {
+      isLocationPrecise = value
     },
     setPromptAnswer(name, status) {
       promptAnswers[name] = status

@@ -1,5 +1,5 @@
 import { describeMessage } from '../../i18n'
-import { selectIsForeground, selectVisibleGroupId } from '../../store/app'
+import { selectIsChatVisible } from '../../store/app'
 import { groupRemoved, isGroupMuted, selectGroup } from '../../store/groups'
 import { chatRead, messagesArrived } from '../../store/messages'
 import { getSenderName } from './senderName'
@@ -12,8 +12,7 @@ export function startMessageNotifications({ platform, store, i18n: { t }, startL
   function notifyMessages({ groupId, messages }) {
     const state = store.getState()
     const group = selectGroup(state, groupId)
-    const isChatVisible = selectIsForeground(state) && selectVisibleGroupId(state) === groupId
-    if (!group || isChatVisible || isGroupMuted(group, platform.clock.now())) return
+    if (!group || selectIsChatVisible(state, groupId) || isGroupMuted(group, platform.clock.now())) return
 
     for (const message of messages.filter(isNotifiable).slice(-MAX_MESSAGE_NOTIFICATION_COUNT)) {
       tray.show({

@@ -9,15 +9,15 @@ const createManualCheck = (name) => ({ name, status: 'manual' })
 
 function getAndroidChecks(settings, isListeningEnabled) {
   return [
+    createCheck('doNotDisturb', settings.overridesDoNotDisturb),
     createCheck('listening', isListeningEnabled),
     createCheck('battery', !settings.isBatteryOptimized),
-    ...(settings.hasVendorManager ? [createManualCheck('vendorBattery')] : []),
-    createCheck('doNotDisturb', settings.overridesDoNotDisturb)
+    ...(settings.hasVendorManager ? [createManualCheck('vendorBattery')] : [])
   ]
 }
 
 function getIosChecks(settings, isListeningEnabled) {
-  return [createCheck('listening', isListeningEnabled && settings.hasLocationPermission), createManualCheck('focus')]
+  return [createManualCheck('focus'), createCheck('listening', isListeningEnabled && settings.hasLocationPermission)]
 }
 
 /** `{ name, status: 'passed'|'failed'|'manual' }` for each setting that an alert depends on, or null until they are read. */
@@ -31,7 +31,9 @@ export const selectReadinessChecks = createSelector(
       // Without the permission, the sound setting can be neither read nor changed.
       ...(settings.hasNotificationPermission ? [createCheck('sound', settings.isSosAudible)] : []),
       ...getSystemChecks(settings, isListeningEnabled),
-      createCheck('location', settings.hasLocationPermission)
+      settings.hasLocationPermission && !settings.hasPreciseLocation
+        ? createCheck('preciseLocation', false)
+        : createCheck('location', settings.hasLocationPermission)
     ]
   }
 )

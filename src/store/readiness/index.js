@@ -1,4 +1,10 @@
-export { refreshReadiness, setListeningEnabled, TEST_ALARM_DELAY_SECONDS, testAlarmRequested } from './actions'
+export {
+  fixReadinessCheck,
+  refreshReadiness,
+  setListeningEnabled,
+  TEST_ALARM_DELAY_SECONDS,
+  testAlarmRequested
+} from './actions'
 export { selectFailedCheckCount, selectHasReadinessProblem, selectReadinessChecks } from './checks'
 export {
   readinessReducer as default,

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectDeviceSettings, TEST_ALARM_DELAY_SECONDS, testAlarmRequested } from '../../../store/readiness'
+import { ListRow, useNotice } from '../../../ui'
+
+export function TestAlarmRow() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const showNotice = useNotice()
+  const { hasNotificationPermission } = useSelector(selectDeviceSettings)
+
+  function requestTestAlarm() {
+    dispatch(testAlarmRequested())
+    showNotice(t('alerts:test.notice', { seconds: TEST_ALARM_DELAY_SECONDS }))
+  }
+
+  return (
+    <ListRow
+      icon="bell-ring-outline"
+      title={t('alerts:test.action')}
+      description={t('alerts:test.hint')}
+      disabled={!hasNotificationPermission}
+      onPress={requestTestAlarm}
+    />
+  )
+}
