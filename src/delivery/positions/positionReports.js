@@ -1,9 +1,10 @@
-import { selectConnectivity } from '../../store/connectivity'
+import { selectHasInternet } from '../../store/connectivity'
 import { selectGroup, selectGroups } from '../../store/groups'
 import { sendPositionReport } from '../../store/members'
 import { selectSharingSessions, sharingEnded } from '../../store/positionSharing'
 import { MINUTE_MS } from '../../tools/durations'
 import { createTimer } from '../../tools/timer'
+import { watchSelector } from '../watchSelector'
 
 const REPORT_INTERVAL_MS = 2 * MINUTE_MS
 
@@ -12,10 +13,11 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS
 
 const isSessionOver = (session, now) => now >= session.endsAt || now < session.startedAt - CLOCK_TOLERANCE_MS
 
-const WATCHED_SELECTORS = [selectSharingSessions, selectGroups, (state) => selectConnectivity(state).internet]
+const selectInputs = (state) => [selectSharingSessions(state), selectGroups(state), selectHasInternet(state)]
 
 /** Reports the phone's position to each group with a sharing session, until the session ends. Returns `stop`. */
-export function startPositionReports({ platform, store, startListening }) {
+export function startPositionReports(context) {
+  const { platform, store } = context
   const endTimer = createTimer(platform.clock, update)
   const lastReportedFixTimes = new WeakMap()
   let lastFix = null
@@ -62,18 +64,13 @@ export function startPositionReports({ platform, store, startListening }) {
     endTimer.start(Math.min(...sessions.map((session) => session.endsAt)) - platform.clock.now())
     // The adapter restarts a watch that failed, and the map screen shows a missing permission.
     stopWatch ??= platform.location.watch({ mode: 'sharing' }, handleFix, () => {})
-    if (lastFix && selectConnectivity(store.getState()).internet) sessions.forEach(reportIfDue)
+    if (lastFix && selectHasInternet(store.getState())) sessions.forEach(reportIfDue)
   }
 
-  const stopListening = startListening({
-    predicate: (action, state, previousState) =>
-      WATCHED_SELECTORS.some((select) => select(state) !== select(previousState)),
-    effect: update
-  })
-  update()
+  const stopWatching = watchSelector(context, selectInputs, update)
 
   return () => {
-    stopListening()
+    stopWatching()
     releaseLocation()
   }
 }

@@ -1,13 +1,15 @@
 import { selectIsRadioReady, selectNeedsPhonePosition, selectPositionIntervalMs } from '../../store/tracker'
 import { SECOND_MS } from '../../tools/durations'
 import { createTimer } from '../../tools/timer'
+import { watchSelector } from '../watchSelector'
 
 const FIX_TIMEOUT_MS = 30 * SECOND_MS
 
 const selectIsFeedNeeded = (state) => selectIsRadioReady(state) && selectNeedsPhonePosition(state)
 
 /** Gives a connected tracker without GPS one fix of the phone per position interval. Returns `stop`. */
-export function startTrackerPositionFeed({ platform, store, meshLink, startListening }) {
+export function startTrackerPositionFeed(context) {
+  const { platform, store, meshLink } = context
   const timer = createTimer(platform.clock, feedPosition)
 
   async function feedPosition() {
@@ -20,19 +22,12 @@ export function startTrackerPositionFeed({ platform, store, meshLink, startListe
     }
   }
 
-  function update() {
-    if (selectIsFeedNeeded(store.getState())) feedPosition()
-    else timer.stop()
-  }
-
-  const stopListening = startListening({
-    predicate: (action, state, previousState) => selectIsFeedNeeded(state) !== selectIsFeedNeeded(previousState),
-    effect: update
-  })
-  update()
+  const stopWatching = watchSelector(context, selectIsFeedNeeded, (isNeeded) =>
+    isNeeded ? feedPosition() : timer.stop()
+  )
 
   return () => {
-    stopListening()
+    stopWatching()
     timer.stop()
   }
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectConnectivity } from '../../../store/connectivity'
+import { selectHasInternet } from '../../../store/connectivity'
 import { selectSharingSession, stopPositionSharing } from '../../../store/positionSharing'
 import { useStyles } from '../../../styles'
 import { Button, Icon, Text, useFormat, useIsCompact, useSingleFlight } from '../../../ui'
@@ -15,7 +15,7 @@ export function SharingStatus({ groupId }) {
   const isCompact = useIsCompact()
   const { formatTime } = useFormat()
   const session = useSelector((state) => selectSharingSession(state, groupId))
-  const isOnline = useSelector((state) => selectConnectivity(state).internet)
+  const isOnline = useSelector(selectHasInternet)
   const [stop] = useSingleFlight(() => dispatch(stopPositionSharing(groupId)))
 
   if (!session) return null

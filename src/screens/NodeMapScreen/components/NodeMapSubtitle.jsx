@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectConnectivity } from '../../../store/connectivity'
+import { selectHasInternet } from '../../../store/connectivity'
 import { selectTracker, selectTrackerStatus } from '../../../store/tracker'
 import { Icon, MAX_BAR_FONT_SCALE, Text } from '../../../ui'
 
@@ -11,7 +11,7 @@ export function NodeMapSubtitle() {
   const { t } = useTranslation()
   const trackerName = useSelector((state) => selectTracker(state)?.name)
   const isConnected = useSelector((state) => selectTrackerStatus(state) === 'connected')
-  const isOnline = useSelector((state) => selectConnectivity(state).internet)
+  const isOnline = useSelector(selectHasInternet)
 
   function getStatus() {
     if (!isConnected) return { icon: 'access-point-off', text: t('maps:nodes.status.disconnected') }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectConnectivity } from '../../../store/connectivity'
+import { selectHasInternet } from '../../../store/connectivity'
 import { layerChosen, loadViewedCells, selectPreferredLayer, selectViewedCells } from '../../../store/mapAreas'
 import { SECOND_MS } from '../../../tools/durations'
 import { usePlatform } from '../..'
@@ -19,7 +19,7 @@ export function useMapLayer({ isTerrainAllowed, initialViewport }) {
   const { TerrainMap, clock } = usePlatform()
   const preferredLayer = useSelector(selectPreferredLayer)
   const viewedCells = useSelector(selectViewedCells)
-  const isOnline = useSelector((state) => selectConnectivity(state).internet)
+  const isOnline = useSelector(selectHasInternet)
   const [tileStatus, setTileStatus] = useState('pending')
   const [isTerrainRequested, setIsTerrainRequested] = useState(false)
   const hasTerrain = isTerrainAllowed && Boolean(TerrainMap)

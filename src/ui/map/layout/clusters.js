@@ -1,9 +1,12 @@
 import { projectPosition } from './camera'
 
 // Wider than the widest symbol, so that no two symbols overlap.
-export const CLUSTER_DISTANCE_DP = 62
+const CLUSTER_DISTANCE_DP = 62
 
 const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((column) => [-1, 0, 1].map((row) => ({ column, row })))
+
+const arePointsClose = (first, second) =>
+  Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) < CLUSTER_DISTANCE_DP
 
 /**
  * Groups `markers` into clusters `{ id, position, markers }` that are at least CLUSTER_DISTANCE_DP apart at `zoom`.
@@ -20,7 +23,7 @@ export function clusterMarkers(markers, zoom) {
     const row = Math.floor(point.y / CLUSTER_DISTANCE_DP)
     const nearbyEntry = NEIGHBOR_OFFSETS.flatMap(
       (offset) => clustersByCell.get(`${column + offset.column}:${row + offset.row}`) ?? []
-    ).find((entry) => Math.hypot(entry.point.x - point.x, entry.point.y - point.y) < CLUSTER_DISTANCE_DP)
+    ).find((entry) => arePointsClose(entry.point, point))
 
     if (nearbyEntry) {
       nearbyEntry.cluster.markers.push(marker)
