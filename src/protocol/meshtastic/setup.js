@@ -1,6 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme'
 
 import { getUtf8Length, truncateUtf8 } from '../../tools/bytes'
+import { getInitials } from '../../tools/text'
 import { DEFAULT_PRESET, isUniversalPreset } from './presets'
 
 export const DEFAULT_HOP_LIMIT = 3
@@ -30,9 +31,11 @@ function truncateName(name, maxByteLength) {
 /** The owner names for `displayName`, which must not be blank. */
 export function getOwnerNames(displayName) {
   const name = displayName.trim()
+  // The short name is the initials of several words, or the start of a single one.
+  const shortName = /\s/.test(name) ? getInitials(name, MAX_SHORT_NAME_BYTE_LENGTH) : name.toUpperCase()
   return {
     longName: truncateName(name, MAX_LONG_NAME_BYTE_LENGTH),
-    shortName: truncateName(name.replace(/\s/g, '').toUpperCase(), MAX_SHORT_NAME_BYTE_LENGTH)
+    shortName: truncateName(shortName, MAX_SHORT_NAME_BYTE_LENGTH)
   }
 }
 
