@@ -9,6 +9,7 @@ import { startNodeService } from './delivery/nodes'
 import { startNotificationService } from './delivery/notifications'
 import { startOutboxService } from './delivery/outbox'
 import { startPositionService } from './delivery/positions'
+import { startRadioService } from './delivery/radio'
 import { startSosService } from './delivery/sos'
 import { startStatisticsService } from './delivery/statistics'
 import { startTrackerService } from './delivery/tracker'
@@ -33,6 +34,7 @@ const SERVICE_STARTERS = [
   startNotificationService,
   startMembershipService,
   startInternetService,
+  startRadioService,
   startNodeService,
   startTrackerService,
   startLocationService,

@@ -5,9 +5,9 @@ import { MINUTE_MS } from '../../tools/durations'
 // `lastHeardAt` is shown in minutes, so a receipt updates it only when it is this much newer.
 const LAST_HEARD_RESOLUTION_MS = MINUTE_MS
 
-async function markReached({ query, group, changedIds }, messageIds) {
+async function markReached({ query, group, changedIds }, messageIds, route) {
   if (messageIds.length === 0) return
-  await markMessagesReached(query, group.id, messageIds)
+  await markMessagesReached(query, group.id, messageIds, route)
   messageIds.forEach((messageId) => changedIds.add(messageId))
 }
 
@@ -15,7 +15,7 @@ async function markReached({ query, group, changedIds }, messageIds) {
 export async function ingestLoggedReceipts(transaction, receipts, storedAt) {
   const { query, group, now } = transaction
   await insertLoggedReceipts(query, group.id, receipts, storedAt)
-  await markReached(transaction, [...new Set(receipts.map(({ messageId }) => messageId))])
+  await markReached(transaction, [...new Set(receipts.map(({ messageId }) => messageId))], 'internet')
 
   // A radio receipt may have been uploaded by another member, long after its own member was last heard.
   const memberIds = new Set(receipts.filter(({ via }) => via === 'internet').map(({ memberId }) => memberId))
@@ -35,5 +35,5 @@ export async function ingestRadioReceipts(transaction, memberId, messageIds) {
   for (const messageId of messageIds) {
     if (await insertReceipt(query, group.id, { messageId, memberId, via: 'radio', at: now })) newIds.push(messageId)
   }
-  await markReached(transaction, newIds)
+  await markReached(transaction, newIds, 'radio')
 }

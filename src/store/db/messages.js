@@ -125,7 +125,7 @@ export async function confirmRoute(query, messageId, route) {
          WHERE id = ? AND (via_internet = 0 OR needs_upload = 1) RETURNING id`
       : `UPDATE messages SET state = 'sent', via_radio = 1, needs_radio = 0,
            needs_upload = iif(state = 'failed', 1, needs_upload)
-         WHERE id = ? AND via_radio = 0 RETURNING id`,
+         WHERE id = ? AND (via_radio = 0 OR needs_radio = 1) RETURNING id`,
     [messageId]
   )
   return rows.length > 0

@@ -21,12 +21,12 @@ export const insertLoggedReceipts = (query, groupId, receipts, at) =>
     [groupId, at, JSON.stringify(receipts)]
   )
 
-/** A member's receipt proves that a message was sent, also when no route acknowledged it. */
-export const markMessagesReached = (query, groupId, messageIds) =>
+/** A member's receipt, which arrived by `route`, proves that a message was sent, also when no route acknowledged it. */
+export const markMessagesReached = (query, groupId, messageIds, route) =>
   query(
-    `UPDATE messages SET state = 'sent', needs_upload = 1 - is_superseded
+    `UPDATE messages SET state = 'sent', needs_upload = 1 - is_superseded, via_radio = ?
      WHERE id IN (SELECT value FROM json_each(?)) AND +group_id = ? AND state != 'sent'`,
-    [JSON.stringify(messageIds), groupId]
+    [Number(route === 'radio'), JSON.stringify(messageIds), groupId]
   )
 
 export async function readReceiptsToUpload(query, groupId, limit) {

@@ -1,0 +1,74 @@
+// The items that radio sync hands to a frame batcher. Each creates its records from `{ messages, members }`,
+// where `members` includes this phone's own and those who have left.
+import { includesCounter } from '../../../protocol/counterRanges'
+import {
+  createReceiptRequests,
+  findDeliverable,
+  findUnconfirmed,
+  getHoldings,
+  getProvenRanges
+} from '../../../protocol/radioRules'
+import { createMemberRecord } from '../profileSender'
+import { MAX_TARGETED_REQUEST_COUNT } from './timing'
+
+const findMember = (members, memberId) => members.find((member) => member.memberId === memberId)
+
+export const getReceiptsKey = (authorId, memberId) => `receipts:${authorId}:${memberId}`
+export const getProfileKey = (memberId) => `profile:${memberId}`
+
+export const createHoldingsItem = (authorId, hopLimit) => ({
+  key: `holdings:${authorId}`,
+  hopLimit,
+  createRecords: ({ messages }) => [{ type: 'holdings', authorId, ranges: getHoldings(messages, authorId) }]
+})
+
+/** Another member's receipts for an author's messages, if this phone knows of the one for `counter`. */
+export const createReceiptsItem = ({ authorId, memberId, counter }, hopLimit) => ({
+  key: getReceiptsKey(authorId, memberId),
+  hopLimit,
+  createRecords({ messages }) {
+    const ranges = getProvenRanges(messages, authorId, memberId)
+    return includesCounter(ranges, counter) ? [{ type: 'receipts', authorId, memberId, ranges }] : []
+  }
+})
+
+/** Asks a member who may lack messages what it has. `isPending(message)` excludes those already on their way. */
+export const createProbeItem = (memberId, hopLimit, isPending) => ({
+  key: `probe:${memberId}`,
+  hopLimit,
+  createRecords({ messages, members }) {
+    const deliverable = findDeliverable(messages, findMember(members, memberId))
+    const requests = createReceiptRequests(
+      deliverable.filter((message) => !isPending(message)),
+      memberId
+    )
+    return requests.length > MAX_TARGETED_REQUEST_COUNT ? [{ type: 'summaryRequest', memberId }] : requests
+  }
+})
+
+/** Asks anyone in range for the receipts that this phone lacks for its own messages. */
+export const createReceiptRequestsItem = (ownMemberId) => ({
+  key: 'receiptRequests',
+  hopLimit: 0,
+  createRecords({ messages, members }) {
+    const others = members.filter(({ memberId, source }) => memberId !== ownMemberId && source === 'app')
+    const ownMessages = messages.filter(({ isOwn }) => isOwn)
+    return others.flatMap((member) => createReceiptRequests(findUnconfirmed(ownMessages, member), member.memberId))
+  }
+})
+
+export const createProfileItem = (memberId, hopLimit) => ({
+  key: getProfileKey(memberId),
+  hopLimit,
+  createRecords({ members }) {
+    const member = findMember(members, memberId)
+    return member?.hasLeft || (member?.displayName && member.profileAt !== null) ? [createMemberRecord(member)] : []
+  }
+})
+
+export const createProfileRequestItem = (memberId, hopLimit) => ({
+  key: `profileRequest:${memberId}`,
+  hopLimit,
+  createRecords: ({ members }) =>
+    findMember(members, memberId)?.profileAt ? [] : [{ type: 'profileRequest', memberId }]
+})
