@@ -2,8 +2,8 @@ import { create, toBinary } from '@bufbuild/protobuf'
 import { AppOnly } from '@meshtastic/protobufs'
 
 import { toBase64url } from '../../tools/bytes'
-import { findPreset } from './presets'
-import { findRegion } from './regions'
+import { DEFAULT_PRESET, findPreset } from './presets'
+import { DEFAULT_REGION, findRegion } from './regions'
 import { DEFAULT_HOP_LIMIT } from './setup'
 
 /**
@@ -16,8 +16,8 @@ export function getAddChannelUrl({ name, psk, region, preset, positionPrecision 
     // The Python client writes this section even in add mode, and would blank the tracker's if it were absent.
     loraConfig: {
       usePreset: true,
-      modemPreset: findPreset(preset).code,
-      region: findRegion(region).code,
+      modemPreset: (findPreset(preset) ?? findPreset(DEFAULT_PRESET)).code,
+      region: (findRegion(region) ?? findRegion(DEFAULT_REGION)).code,
       hopLimit: DEFAULT_HOP_LIMIT,
       txEnabled: true,
       sx126xRxBoostedGain: true

@@ -8,7 +8,7 @@ export {
   syncChannels
 } from './actions/channels'
 export { cancelPairing, pairTracker, scanForTrackers, unpairTracker } from './actions/pairing'
-export { keepTrackerSetup, setUpTracker } from './actions/setup'
+export { keepTrackerSetup, selectSetupPositionGroup, setUpTracker } from './actions/setup'
 export * from './selectors'
 export {
   connectionProblemChanged,

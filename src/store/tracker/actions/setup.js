@@ -13,13 +13,13 @@ export const keepTrackerSetup =
   }
 
 /** The group that has the positions now; otherwise the newest one that has a slot or will get one. */
-function selectSetupPositionGroup(state) {
-  const { freeSlotCount, isPositionSharingOff } = selectTracker(state)
-  if (isPositionSharingOff) return undefined
+export function selectSetupPositionGroup(state) {
+  const tracker = selectTracker(state)
+  if (!tracker || tracker.isPositionSharingOff) return undefined
   const groups = selectGroupsNewestFirst(state)
   return (
     groups.find(({ id }) => id === selectPositionChannel(state)?.groupId) ??
-    groups.find(({ id }) => freeSlotCount > 0 || selectHasGroupChannel(state, id))
+    groups.find(({ id }) => tracker.freeSlotCount > 0 || selectHasGroupChannel(state, id))
   )
 }
 

@@ -1,0 +1,1 @@
+export { RadioChannelScreen } from './RadioChannelScreen'

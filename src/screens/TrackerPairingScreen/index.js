@@ -1,0 +1,1 @@
+export { TrackerPairingScreen } from './TrackerPairingScreen'

@@ -1,0 +1,85 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectNodeCount } from '../../../store/nodes'
+import { reconnectionRequested } from '../../../store/tracker'
+import {
+  Button,
+  Divider,
+  HeroCard,
+  Icon,
+  IconTile,
+  Spinner,
+  Text,
+  useIsCompact,
+  usePlatform,
+  useStyles
+} from '../../../ui'
+import { StatusFigures } from './StatusFigures'
+
+const BUSY_STATUSES = ['connecting', 'configuring']
+const RETRYABLE_STATUSES = ['searching', 'pairingFailed', 'staleBond']
+
+export function StatusCard({ tracker, status }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { permissions } = usePlatform()
+  const styles = useStyles(createStyles)
+  const isCompact = useIsCompact()
+  const nodeCount = useSelector(selectNodeCount)
+  const isConnected = status === 'connected'
+  const statusColor = isConnected ? 'primary' : 'onSurfaceVariant'
+
+  return (
+    <HeroCard>
+      <View style={styles.identity}>
+        {!isCompact && <IconTile icon="radio-handheld" tone={isConnected ? 'radio' : 'muted'} size={64} />}
+        <View style={styles.texts}>
+          <Text role="heading" variant={isCompact ? 'titleLarge' : 'headlineSmall'} face="slabBold">
+            {tracker.name}
+          </Text>
+          <View aria-live="polite" style={styles.status}>
+            {BUSY_STATUSES.includes(status) ? (
+              <Spinner size={18} />
+            ) : (
+              <Icon name={isConnected ? 'check-circle' : 'bluetooth-off'} size={18} color={statusColor} />
+            )}
+            <Text face="medium" color={statusColor} style={styles.texts}>
+              {t(`tracker:status.${status}`)}
+            </Text>
+          </View>
+        </View>
+      </View>
+      <Divider />
+      {isConnected ? (
+        <StatusFigures tracker={tracker} nodeCount={nodeCount} />
+      ) : (
+        <Text color="onSurfaceVariant">{t(`tracker:statusDetails.${status}`)}</Text>
+      )}
+      {RETRYABLE_STATUSES.includes(status) && (
+        <Button
+          label={t('tracker:connectNow')}
+          variant="tonal"
+          size="medium"
+          onPress={() => dispatch(reconnectionRequested())}
+        />
+      )}
+      {status === 'unauthorized' && (
+        <Button
+          label={t('common:actions.openSettings')}
+          variant="tonal"
+          size="medium"
+          onPress={() => permissions.openSettings()}
+        />
+      )}
+    </HeroCard>
+  )
+}
+
+const createStyles = () => ({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  texts: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 }
+})

@@ -1,0 +1,74 @@
+import { useState } from 'react'
+
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { validateDisplayName } from '../../../protocol/names'
+import { selectIsTrackerConnected } from '../../../store/tracker'
+import { AppHeader, Button, ButtonRow, Screen, SegmentedProgress, useBackHandler, useIsCompact } from '../../../ui'
+import { describeRegion, PageIntro } from '../../../ui/tracker'
+import { AnswerRow } from './AnswerRow'
+import { ConnectionNote } from './ConnectionNote'
+import { NameQuestion } from './NameQuestion'
+import { RegionQuestion } from './RegionQuestion'
+import { StyleQuestion } from './StyleQuestion'
+
+const QUESTIONS = ['region', 'style', 'name']
+
+export function QuestionsPage({ headerProps, answers, onChange, onSubmit }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const isCompact = useIsCompact()
+  const isConnected = useSelector(selectIsTrackerConnected)
+  const [index, setIndex] = useState(0)
+  const question = QUESTIONS[index]
+  const isLast = index === QUESTIONS.length - 1
+  const canSubmit = isConnected && validateDisplayName(answers.name).error === null
+
+  const goBack = () => (index > 0 ? setIndex(index - 1) : navigation.goBack())
+  useBackHandler(index > 0, goBack)
+
+  const progressLabel = t('tracker:setup.step', { number: index + 1, total: QUESTIONS.length })
+  const footer = (
+    <ButtonRow>
+      {index > 0 && !isCompact && <Button label={t('common:actions.back')} variant="outlined" onPress={goBack} />}
+      {isLast ? (
+        <Button label={t('tracker:setup.start')} disabled={!canSubmit} onPress={onSubmit} />
+      ) : (
+        <Button label={t('common:actions.next')} onPress={() => setIndex(index + 1)} />
+      )}
+    </ButtonRow>
+  )
+
+  // The key resets the scroll position for each question.
+  return (
+    <Screen key={question} header={<AppHeader {...headerProps} onBack={goBack} />} footer={footer}>
+      <SegmentedProgress count={index + 1} total={QUESTIONS.length} label={progressLabel} />
+      <PageIntro
+        variant="headlineMedium"
+        overline={progressLabel}
+        title={t(`tracker:questions.${question}`)}
+        message={t(`tracker:questionDetails.${question}`)}
+      />
+      {isLast && <ConnectionNote />}
+      {question === 'region' && <RegionQuestion region={answers.region} onChange={(region) => onChange({ region })} />}
+      {question === 'style' && <StyleQuestion style={answers.style} onChange={(style) => onChange({ style })} />}
+      {question === 'name' && <NameQuestion name={answers.name} onChange={(name) => onChange({ name })} />}
+      {index > 0 && (
+        <AnswerRow
+          question={t('tracker:setup.regionAnswer')}
+          answer={describeRegion(t, answers.region)}
+          onPress={() => setIndex(0)}
+        />
+      )}
+      {index > 1 && (
+        <AnswerRow
+          question={t('tracker:setup.styleAnswer')}
+          answer={t(`tracker:styles.${answers.style}`)}
+          onPress={() => setIndex(1)}
+        />
+      )}
+    </Screen>
+  )
+}
