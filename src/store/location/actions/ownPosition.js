@@ -30,9 +30,7 @@ export function getFreshPosition() {
     if (isPositionFresh(lastPosition, platform.clock.now())) return lastPosition
 
     try {
-      const position = await platform.location.getFix({ timeoutMs: FIX_TIMEOUT_MS })
-      // Ages are computed with the phone's clock, which can differ from satellite time.
-      dispatch(fixReceived({ ...position, at: platform.clock.now() }))
+      dispatch(fixReceived(await platform.location.getFix({ timeoutMs: FIX_TIMEOUT_MS })))
     } catch (error) {
       dispatch(fixFailed(error.reason ?? 'unavailable'))
     }
@@ -45,7 +43,7 @@ export function watchOwnPosition(mode) {
   return (dispatch, getState, { platform }) =>
     platform.location.watch(
       { mode },
-      (position) => dispatch(fixReceived({ ...position, at: Math.min(position.at, platform.clock.now()) })),
+      (position) => dispatch(fixReceived(position)),
       (error) => dispatch(fixFailed(error.reason))
     )
 }
