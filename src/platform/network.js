@@ -14,14 +14,15 @@ export function createNetwork({ onActivity }) {
       return socket
     },
 
-    /** Reports the current state first, then each change of connection or of its type (Wi-Fi, cellular). */
+    /** Reports each change of connection or of its type (Wi-Fi, cellular). */
     onChange(listener) {
       let lastKey = null
-      // NetInfo also fires when only the signal strength changes.
+      // NetInfo also fires on subscribing, and when only the signal strength changes.
       return NetInfo.addEventListener(({ isConnected, type }) => {
         const key = `${type}:${isConnected}`
-        if (isConnected === null || key === lastKey) return
+        const hasChanged = lastKey !== null && key !== lastKey
         lastKey = key
+        if (!hasChanged || isConnected === null) return
         onActivity()
         listener(isConnected)
       })
