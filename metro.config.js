@@ -14,7 +14,12 @@ const WEB_CONTEXT = {
   mainFields: ['browser', 'module', 'main'],
   unstable_conditionNames: ['browser']
 }
-const PAGES = { '/preview': 'dev/index.html', '/scene': 'dev/screenshots/index.html' }
+const PAGES = {
+  '/preview': 'dev/index.html',
+  '/preview/app.css': 'dev/preview/app.css',
+  '/preview/preview.css': 'dev/preview/preview.css',
+  '/scene': 'dev/screenshots/index.html'
+}
 const NON_SOURCE_DIRECTORIES = /[\\/](server[\\/]\.venv|gallery)[\\/]/
 
 function resolveRequest(context, moduleName, platform) {
@@ -26,7 +31,8 @@ function addPages(middleware) {
   return (request, response, next) => {
     const pagePath = PAGES[request.url.split('?')[0]]
     if (!pagePath) return middleware(request, response, next)
-    return response.setHeader('Content-Type', 'text/html').end(fs.readFileSync(`${__dirname}/${pagePath}`))
+    const contentType = pagePath.endsWith('.css') ? 'text/css' : 'text/html'
+    return response.setHeader('Content-Type', contentType).end(fs.readFileSync(`${__dirname}/${pagePath}`))
   }
 }
 

@@ -13,13 +13,16 @@ const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 
 /** Formats times (24-hour), ages and metric distances in `language`. */
 export function createFormatter({ t, language, clock }) {
+  // By number of fraction digits. Creating an Intl.NumberFormat is slow on Hermes.
+  const numberFormats = {}
   const countDaysSince = (time) => dayjs(clock.now()).startOf('day').diff(dayjs(time).startOf('day'), 'day')
 
   function formatNumber(value, fractionDigits = 0) {
-    return value.toLocaleString(language, {
+    numberFormats[fractionDigits] ??= new Intl.NumberFormat(language, {
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits
     })
+    return numberFormats[fractionDigits].format(value)
   }
 
   function formatTime(time) {

@@ -1,7 +1,7 @@
+import { useAppTheme } from '../styles'
 import { IconButton } from './IconButton'
 
-const RIPPLE_COLOR = 'rgba(255, 255, 255, 0.2)'
-
 export function HeaderAction(buttonProps) {
-  return <IconButton color="onAppBar" rippleColor={RIPPLE_COLOR} {...buttonProps} />
+  const { colors } = useAppTheme()
+  return <IconButton color="onAppBar" rippleColor={colors.appBarRipple} {...buttonProps} />
 }

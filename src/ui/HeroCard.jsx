@@ -5,14 +5,14 @@ import { useIsCompact } from './hooks/useIsCompact'
 import { Illustration } from './Illustration'
 
 /** A centred card over a ridge that continues the header. Place it first in an unpadded Screen. */
-export function HeroCard({ children }) {
+export function HeroCard({ isWide = false, children }) {
   const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
 
   return (
     <View>
       <Illustration name="invite" style={styles.backdrop} />
-      <View style={[styles.card, isCompact && styles.compactCard]}>{children}</View>
+      <View style={[styles.card, (isWide || isCompact) && styles.wideCard]}>{children}</View>
     </View>
   )
 }
@@ -30,5 +30,5 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface
   },
-  compactCard: { marginHorizontal: 20 }
+  wideCard: { marginHorizontal: 16 }
 })

@@ -56,7 +56,7 @@ export function TextField({
         />
         {maxCharacterCount && (
           <Text variant="bodySmall" color={characterCount > maxCharacterCount ? 'error' : 'onSurfaceVariant'}>
-            {`${characterCount}/${maxCharacterCount}`}
+            {characterCount}/{maxCharacterCount}
           </Text>
         )}
         {trailing}

@@ -6,9 +6,9 @@ import { useNotice } from './useNotice'
 
 /**
  * Returns `[run, isRunning]`. `run` ignores calls while `action` is pending, so a double tap acts
- * once. A rejection of `action` is shown as a notice.
+ * once. A rejection of `action` is shown as a notice: `errorMessages[error.reason]`, else `errorMessage`.
  */
-export function useSingleFlight(action, { errorMessage } = {}) {
+export function useSingleFlight(action, { errorMessage, errorMessages = {} } = {}) {
   const { t } = useTranslation()
   const showNotice = useNotice()
   const [isRunning, setIsRunning] = useState(false)
@@ -23,7 +23,7 @@ export function useSingleFlight(action, { errorMessage } = {}) {
       await action(...parameters)
     } catch (error) {
       console.warn('User action failed:', error)
-      showNotice(errorMessage ?? t('common:errors.saveFailed'))
+      showNotice(errorMessages[error.reason] ?? errorMessage ?? t('common:errors.saveFailed'))
     } finally {
       isRunningRef.current = false
       setIsRunning(false)

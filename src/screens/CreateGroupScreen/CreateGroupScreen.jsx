@@ -1,0 +1,87 @@
+import { View } from 'react-native'
+
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+
+import { MAX_GROUP_NAME_LENGTH, validateGroupName } from '../../protocol/names'
+import { createGroup } from '../../store/groups'
+import {
+  AppHeader,
+  Button,
+  GroupAvatar,
+  HeroCard,
+  IconTile,
+  Screen,
+  Text,
+  TextField,
+  useIsCompact,
+  useSingleFlight,
+  useStyles,
+  useValidatedText
+} from '../../ui'
+
+export function CreateGroupScreen({ navigation }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const styles = useStyles(createStyles)
+  const isCompact = useIsCompact()
+  const name = useValidatedText(validateGroupName)
+
+  const [create, isCreating] = useSingleFlight(
+    async (groupName) => {
+      const groupId = await dispatch(createGroup(groupName))
+      navigation.replace('Invite', { groupId, isNewGroup: true })
+    },
+    { errorMessages: { tooManyGroups: t('common:errors.tooManyGroups') } }
+  )
+  const handleSubmit = () => name.submit(create)
+
+  const facts = [
+    { icon: 'qrcode', tone: 'primary', text: t('common:createGroup.invite') },
+    { icon: 'lock-outline', tone: 'primary', text: t('common:createGroup.encrypted') },
+    { icon: 'access-point', tone: 'radio', text: t('common:createGroup.radio') }
+  ]
+
+  return (
+    <Screen
+      padded={false}
+      header={<AppHeader title={t('common:createGroup.title')} />}
+      footer={
+        <Button icon="plus" label={t('common:createGroup.action')} isLoading={isCreating} onPress={handleSubmit} />
+      }
+    >
+      <HeroCard isWide>
+        <GroupAvatar name={name.value} size={isCompact ? 64 : 96} style={styles.avatar} />
+        <TextField
+          label={t('common:createGroup.nameLabel')}
+          placeholder={t('common:createGroup.namePlaceholder')}
+          value={name.text}
+          error={name.error && t(`common:createGroup.errors.${name.error}`, { max: MAX_GROUP_NAME_LENGTH })}
+          maxCharacterCount={MAX_GROUP_NAME_LENGTH}
+          autoFocus
+          autoCapitalize="words"
+          returnKeyType="done"
+          onChangeText={name.setText}
+          onSubmitEditing={handleSubmit}
+        />
+      </HeroCard>
+      <View style={styles.facts}>
+        {facts.map(({ icon, tone, text }) => (
+          <View key={icon} style={styles.fact}>
+            <IconTile icon={icon} tone={tone} size={44} />
+            <Text color="onSurfaceVariant" style={styles.factText}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Screen>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  avatar: { alignSelf: 'center' },
+  facts: { gap: spacing(2), paddingHorizontal: 24, paddingTop: spacing(1) },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  factText: { flex: 1 }
+})

@@ -1,0 +1,2 @@
+export { PermissionsStep } from './PermissionsStep'
+export { WelcomeStep } from './WelcomeStep'

@@ -1,0 +1,1 @@
+export { StorageFailureScreen } from './StorageFailureScreen'

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next'
+
+import { EMERGENCY_NUMBER, openDialer } from '../tools/externalLinks'
+import { BrandHeader } from './BrandHeader'
+import { Button } from './Button'
+import { EmptyState } from './EmptyState'
+import { usePlatform } from './hooks/usePlatform'
+import { useSingleFlight } from './hooks/useSingleFlight'
+import { Screen } from './Screen'
+
+/** A screen that replaces the whole app. The SOS screen is out of reach then, so it offers the emergency call. */
+export function FailureLayout({ icon, title, message, children }) {
+  const { t } = useTranslation()
+  const platform = usePlatform()
+  const [callEmergencyNumber] = useSingleFlight(() => openDialer(platform, EMERGENCY_NUMBER), {
+    errorMessage: t('common:failure.noDialer')
+  })
+
+  return (
+    <Screen
+      header={<BrandHeader />}
+      padded={false}
+      footer={
+        <Button
+          variant="outlined"
+          size="medium"
+          icon="phone"
+          label={t('common:failure.emergency')}
+          onPress={callEmergencyNumber}
+        />
+      }
+    >
+      <EmptyState icon={icon} tone="error" title={title} message={message}>
+        {children}
+      </EmptyState>
+    </Screen>
+  )
+}

@@ -1,0 +1,2 @@
+export { DeleteDataDialog } from './DeleteDataDialog'
+export { LeaveGroupDialog } from './LeaveGroupDialog'
