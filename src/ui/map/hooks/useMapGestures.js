@@ -8,10 +8,9 @@ const MIN_FLING_VELOCITY = 300
 
 /** Drag, pinch and double tap. They run in JavaScript, because each frame lays out the grid and the labels again. */
 export function useMapGestures({ viewport, setCamera, moveCamera, isEnabled }) {
-  const commonConfig = { runOnJS: true, enabled: isEnabled }
-
   const pan = usePanGesture({
-    ...commonConfig,
+    disableReanimated: true,
+    enabled: isEnabled,
     testID: 'map-pan',
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => setCamera((camera) => panCamera(camera, { x: changeX, y: changeY })),
@@ -21,13 +20,15 @@ export function useMapGestures({ viewport, setCamera, moveCamera, isEnabled }) {
     }
   })
   const pinch = usePinchGesture({
-    ...commonConfig,
+    disableReanimated: true,
+    enabled: isEnabled,
     testID: 'map-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) =>
       setCamera((camera) => zoomCamera({ ...viewport, camera }, Math.log2(scaleChange), { x: focalX, y: focalY }))
   })
   const doubleTap = useTapGesture({
-    ...commonConfig,
+    disableReanimated: true,
+    enabled: isEnabled,
     numberOfTaps: 2,
     maxDistance: 24,
     onActivate: ({ x, y }) => moveCamera(zoomCamera(viewport, 1, { x, y }))

@@ -12,7 +12,7 @@ const MIN_SWIPE_DISTANCE = 16
 export function MapWithPanel({ mapProps, isExpanded, onExpandedChange, header, children }) {
   const styles = useStyles(createStyles)
   const swipe = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetY: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
     onDeactivate: ({ translationY }) => onExpandedChange(translationY < 0)
   })
