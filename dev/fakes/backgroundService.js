@@ -1,9 +1,12 @@
+import { createEmitter } from '../../src/tools/emitter'
+
 /** Android's two foreground services. `running.sos` and `running.listening` hold their options, or null. */
 export function createFakeBackgroundService() {
   const running = { sos: null, listening: null }
   const openedSettings = []
   let batteryRestrictions = { isOptimized: false, hasVendorManager: false }
   let isStartRefused = false
+  let wakeUps = createEmitter()
 
   async function startService(name, options) {
     if (isStartRefused) throw new Error(`The system refused to start the ${name} service`)
@@ -19,6 +22,7 @@ export function createFakeBackgroundService() {
     stopSos: () => stopService('sos'),
     startListening: (options) => startService('listening', options),
     stopListening: () => stopService('listening'),
+    onWakeUp: (listener) => wakeUps.subscribe(listener),
     getBatteryRestrictions: async () => batteryRestrictions,
     async openBatterySettings() {
       openedSettings.push('battery')
@@ -29,6 +33,7 @@ export function createFakeBackgroundService() {
 
     running,
     openedSettings,
+    wakeUp: () => wakeUps.emit(),
     setBatteryRestrictions(changes) {
       batteryRestrictions = { ...batteryRestrictions, ...changes }
     },
@@ -36,6 +41,7 @@ export function createFakeBackgroundService() {
       isStartRefused = value
     },
     reset() {
+      wakeUps = createEmitter()
       running.sos = null
       running.listening = null
     }

@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native'
-import { AppRegistry, NativeModules } from 'react-native'
+import { AppRegistry, DeviceEventEmitter, NativeModules } from 'react-native'
 
 // Android only: android/app/src/main/java/app/cordata/background/BackgroundModule.kt.
 const { CordataBackground } = NativeModules
@@ -20,6 +20,11 @@ export const backgroundService = {
   stopSos: async () => CordataBackground?.stopService('SOS'),
   startListening: (options) => CordataBackground.startService('LISTENING', options),
   stopListening: async () => CordataBackground?.stopService('LISTENING'),
+  /** The listening service wakes the CPU about every 5 minutes, for long enough to test the socket. */
+  onWakeUp(listener) {
+    const subscription = DeviceEventEmitter.addListener('CordataWakeUp', listener)
+    return () => subscription.remove()
+  },
 
   async getBatteryRestrictions() {
     const [isOptimized, powerManager] = await Promise.all([

@@ -5,7 +5,7 @@ import { startPositionSharing } from '../../src/store/positionSharing'
 import { setLanguage } from '../../src/store/profile'
 import { setListeningEnabled } from '../../src/store/readiness'
 import { cancelSos, startSos } from '../../src/store/sos'
-import { HOUR_MS, SECOND_MS } from '../../src/tools/durations'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/tools/durations'
 
 let world, phone, groupId
 
@@ -66,6 +66,19 @@ describe("Android's listening service", () => {
     await world.addTracker(phone, { hasGps: false })
 
     expect(getServices().listening.usesLocation).toBe(true)
+  })
+
+  it('replaces a socket that has silently died when it wakes the phone', async () => {
+    const { appState, backgroundService, network } = phone.platform
+    appState.setActive(false)
+    await world.clock.advance(MINUTE_MS)
+    const { socketCount } = network.traffic
+    network.halfOpenSockets()
+
+    backgroundService.wakeUp()
+    await world.clock.advance(15 * SECOND_MS)
+
+    expect(network.traffic.socketCount).toBe(socketCount + 1)
   })
 
   it("follows the app's language", async () => {

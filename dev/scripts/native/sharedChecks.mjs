@@ -84,6 +84,7 @@ function checkNativeModuleCalls() {
     new Set(findAll(kotlin, /^ +([A-Z]+)\(\d+, \w+Service::class/gm))
   )
   assert.deepEqual(findAll(javaScript, /registerHeadlessTask\('(\w+)'/g), findAll(kotlin, /TASK_NAME = "(\w+)"/g))
+  assert.deepEqual(findAll(javaScript, /Emitter\.addListener\('(\w+)'/g), findAll(kotlin, /_EVENT = "(\w+)"/g))
 }
 
 export const SHARED_CHECKS = {

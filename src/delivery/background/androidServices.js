@@ -1,4 +1,5 @@
 import { selectIsForeground } from '../../store/app'
+import { syncRequested } from '../../store/connectivity'
 import { selectIsSharingPosition } from '../../store/positionSharing'
 import { selectSosSession } from '../../store/sos'
 import { selectNeedsPhonePosition } from '../../store/tracker'
@@ -60,5 +61,9 @@ export function startAndroidServices(context) {
   const updateTexts = () => update(selectInputs(context.store.getState()))
   context.i18n.on('languageChanged', updateTexts)
 
-  return [watchSelector(context, selectInputs, update), () => context.i18n.off('languageChanged', updateTexts)]
+  return [
+    watchSelector(context, selectInputs, update),
+    backgroundService.onWakeUp(() => context.store.dispatch(syncRequested())),
+    () => context.i18n.off('languageChanged', updateTexts)
+  ]
 }

@@ -144,14 +144,15 @@ it.each(pairOf(createLocaleAdapter, createFakeLocale))(
 
 function createBackgroundAdapter() {
   const running = { sos: null, listening: null }
-  loadOnSystem('android', {
+  const { DeviceEventEmitter } = loadOnSystem('android', {
     CordataBackground: {
       startService: async (kind, options) => (running[kind.toLowerCase()] = options),
       stopService: async (kind) => (running[kind.toLowerCase()] = null)
     },
     NotifeeApiModule: { isBatteryOptimizationEnabled: async () => false, getPowerManagerInfo: async () => ({}) }
   })
-  return { ...require('../../../src/platform/backgroundService').backgroundService, running }
+  const wakeUp = () => DeviceEventEmitter.emit('CordataWakeUp')
+  return { ...require('../../../src/platform/backgroundService').backgroundService, running, wakeUp }
 }
 
 describe.each(pairOf(createBackgroundAdapter, createFakeBackgroundService))('the background %s', (_, createService) => {
@@ -163,6 +164,18 @@ describe.each(pairOf(createBackgroundAdapter, createFakeBackgroundService))('the
     await service.stopListening()
 
     expect(service.running).toEqual({ sos: { title: 'SOS' }, listening: null })
+  })
+
+  it('reports a wake-up until it is unsubscribed', () => {
+    const service = createService()
+    const onWakeUp = jest.fn()
+    const unsubscribe = service.onWakeUp(onWakeUp)
+
+    service.wakeUp()
+    unsubscribe()
+    service.wakeUp()
+
+    expect(onWakeUp).toHaveBeenCalledTimes(1)
   })
 
   it('reports the battery restrictions as booleans', async () => {
