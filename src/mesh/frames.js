@@ -32,7 +32,7 @@ const encodePacket = ({ data, ...header }) =>
 
 export const encodeConfigRequest = (nonce) => encodeToRadio('wantConfigId', nonce)
 
-export const encodeHeartbeat = () => encodeToRadio('heartbeat', {})
+export const encodeHeartbeat = (nonce) => encodeToRadio('heartbeat', { nonce })
 
 export function encodeBroadcast({ nodeNumber, packetId, channelIndex, port, payload, hopLimit, wantAck, priority }) {
   return encodePacket({

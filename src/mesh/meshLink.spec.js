@@ -8,6 +8,7 @@ import { MINUTE_MS } from '../tools/durations'
 import { createMeshLink } from '.'
 
 const CHANNEL = { name: 'ViaTest', psk: new Uint8Array(32).fill(7) }
+const SETTINGS = { region: 'EU_868', preset: 'LONG_FAST', style: 'walking', name: 'Giulia', channels: {} }
 
 async function createFixture({ wrapConnection = (connection) => connection, ...trackerOptions } = {}) {
   const clock = createVirtualClock()
@@ -136,13 +137,33 @@ test('a commit lost with the link is sent again, so the settings are saved', asy
     }
   })
   const { clock, tracker, link } = await createFixture({ wrapConnection })
-  const settings = { region: 'EU_868', preset: 'LONG_FAST', style: 'walking', name: 'Giulia', channels: {} }
 
-  await clock.runUntil(link.writeConfig(settings, (step) => (losesNextWrite = step === 'restart')))
+  await clock.runUntil(link.writeConfig(SETTINGS, (step) => (losesNextWrite = step === 'restart')))
   tracker.reboot()
   await clock.advance(MINUTE_MS)
 
   expect(tracker.owner.longName).toBe('Giulia')
+})
+
+test('a setup can follow one that was refused, although the firmware discards a repeated write', async () => {
+  const { clock, link } = await createFixture({ isLicensed: true })
+  const runSetup = () => clock.runUntil(link.writeConfig(SETTINGS))
+
+  await expect(runSetup()).rejects.toMatchObject({ reason: 'licensed' })
+  await expect(runSetup()).rejects.toMatchObject({ reason: 'licensed' })
+})
+
+test('two packets without a queue status do not disconnect firmware that answers heartbeats', async () => {
+  const { clock, link, sendText } = await createFixture()
+  await clock.runUntil(Promise.all([sendText('one', { packetId: 1 }), sendText('two', { packetId: 2 })]))
+  await clock.advance(MINUTE_MS)
+
+  // The firmware drops a repeated packet id without a reply.
+  const repeats = [sendText('one', { packetId: 1 }), sendText('two', { packetId: 2, port: 'private' })]
+  const results = await clock.runUntil(Promise.allSettled(repeats))
+
+  expect(results).toMatchObject([{ reason: { reason: 'timeout' } }, { reason: { reason: 'timeout' } }])
+  expect(link.getState().status).toBe('connected')
 })
 
 test.each([

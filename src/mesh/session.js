@@ -1,6 +1,7 @@
 import { Portnums } from '@meshtastic/protobufs'
 
 import { SECOND_MS } from '../tools/durations'
+import { createMutex } from '../tools/mutex'
 import { getRandomUint32 } from '../tools/random'
 import { delay } from '../tools/timer'
 import { applyDeviceFrame, createDevice } from './device'
@@ -20,11 +21,15 @@ const CONFIG_ONLY_NONCE = 69420
 // Keeps a random nonce away from the firmware's special values, 69420 and 69421.
 const MIN_RANDOM_NONCE = 2 ** 31
 const HEARTBEAT_PACKET_ID = 0
+// Nonce 1 would make the tracker broadcast its NodeInfo.
+const FIRST_HEARTBEAT_NONCE = 2
 
 /** One BLE connection to a tracker, from the connect attempt until it closes. A session is never reopened. */
 export function createSession({ ble, clock, crypto }, { bleId, nodeDirectory, onChange, onPacket, onDiagnostic }) {
   const device = createDevice()
   const { waitForResponse, resolveResponse, close: closeResponses } = createResponseTable(clock)
+  const runLivenessCheck = createMutex()
+  let heartbeatNonce = FIRST_HEARTBEAT_NONCE
   let status = 'connecting'
   let pipe = null
   let handshakeNonce = null
@@ -138,15 +143,26 @@ export function createSession({ ble, clock, crypto }, { bleId, nodeDirectory, on
       await runHandshake(MIN_RANDOM_NONCE + (getRandomUint32(crypto) % MIN_RANDOM_NONCE))
     })
 
+  // The firmware discards a write that equals the previous one, so every heartbeat has a new nonce.
+  const writeHeartbeat = () => pipe.write(encodeHeartbeat(heartbeatNonce++))
+
   /** Closes the session when the firmware has stopped answering although the BLE link is up. */
-  async function checkLiveness() {
-    const response = waitForResponse(`queue:${HEARTBEAT_PACKET_ID}`, RESPONSE_TIMEOUT_MS)
-    await closeOnFailure(async () => {
-      await pipe.write(encodeHeartbeat())
-      const { failure } = await response
-      if (failure) throw createMeshError('disconnected', `No response to a heartbeat: ${failure}`)
+  const checkLiveness = () =>
+    runLivenessCheck(() =>
+      closeOnFailure(async () => {
+        const response = waitForResponse(`queue:${HEARTBEAT_PACKET_ID}`, RESPONSE_TIMEOUT_MS)
+        await writeHeartbeat()
+        const { failure } = await response
+        if (failure) throw createMeshError('disconnected', `No response to a heartbeat: ${failure}`)
+      })
+    )
+
+  const refreshConfig = () =>
+    closeOnFailure(async () => {
+      // Separates this request from the previous one, which has the same bytes.
+      await writeHeartbeat()
+      await runHandshake(CONFIG_ONLY_NONCE)
     })
-  }
 
   return {
     bleId,
@@ -154,11 +170,11 @@ export function createSession({ ble, clock, crypto }, { bleId, nodeDirectory, on
     open,
     close,
     checkLiveness,
+    refreshConfig,
     getStatus: () => status,
     notifyChange: onChange,
     write: (bytes) => pipe.write(bytes),
     createPacketId: () => getRandomUint32(crypto) || 1,
-    refreshConfig: () => closeOnFailure(() => runHandshake(CONFIG_ONLY_NONCE)),
     waitForQueueStatus: (packetId) => waitForResponse(`queue:${packetId}`, RESPONSE_TIMEOUT_MS),
     waitForReply: (packetId, timeoutMs) => waitForResponse(`reply:${packetId}`, timeoutMs),
     waitForDisconnection: async (timeoutMs) => (await waitForResponse('close', timeoutMs)).failure === 'disconnected'

@@ -27,7 +27,10 @@ const TEXT_REQUEST = { channel: CHANNEL, port: 'text', payload: encodeUtf8('Sto 
 async function connectLink({ handshake = getFrames('handshake_configured_2_8'), replies = () => [] } = {}) {
   const clock = createVirtualClock(NOW)
   const ble = createScriptedBle({
-    respond: (toRadio) => (toRadio.case === 'wantConfigId' ? handshake : replies(toRadio.value))
+    respond(toRadio) {
+      if (toRadio.case === 'wantConfigId') return handshake
+      return toRadio.case === 'packet' ? replies(toRadio.value) : []
+    }
   })
   const random = { nextUint32: 0 }
   const crypto = { getRandomBytes: () => fromHex((random.nextUint32++).toString(16).padStart(8, '0')) }
@@ -92,7 +95,7 @@ const getChannelSetHex = (url) => toHex(fromBase64url(url.split('#')[1]))
 const CASE_TESTS = {
   session_control() {
     // The client ends a session by dropping the link, so it never writes the last frame, `disconnect`.
-    const frames = [...[0x1234abcd, 69420, 69421].map(encodeConfigRequest), encodeHeartbeat()]
+    const frames = [...[0x1234abcd, 69420, 69421].map(encodeConfigRequest), encodeHeartbeat(0)]
     expect(frames.map(toHex)).toEqual(getHexFrames('session_control').slice(0, 4))
   },
   handshake_factory_fresh_2_7: () => expectHandshakeState('handshake_factory_fresh_2_7'),

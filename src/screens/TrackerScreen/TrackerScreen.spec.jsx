@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native'
+
+import { createScreenWorld } from '../../../test/support/screens'
+import { createForeignChannels, getChannelNames, getGroupChannel } from '../../../test/tracker/support'
+import { keepTrackerSetup, pairTracker, selectTracker } from '../../store/tracker'
+import { MINUTE_MS } from '../../tools/durations'
+
+let world
+let phone
+let groupId
+
+beforeEach(async () => {
+  world = createScreenWorld()
+  phone = await world.addPhone({ name: 'Giulia' })
+  groupId = await world.createGroup('Via Test', [phone])
+})
+
+async function keepTracker(owner, options) {
+  const tracker = world.mesh.addTracker({ isConfigured: true, ...options })
+  await world.clock.runUntil(owner.dispatch(pairTracker(tracker.bleId)))
+  await owner.dispatch(keepTrackerSetup())
+  return tracker
+}
+
+test('the notice in the chat leads to a confirmation, and only then is the channel written', async () => {
+  const tracker = await keepTracker(phone)
+  await world.show(phone, 'Chat', { groupId })
+
+  await world.press(/^No radio for this group/)
+  await world.press(/^Via Test\. Add its channel/)
+  expect(tracker.adminWrites).toEqual([])
+  await world.press('Add channel')
+
+  expect(tracker.channels[1]).toMatchObject(getGroupChannel(phone, groupId))
+  expect(screen.getByText('Its channel is on your tracker')).toBeOnTheScreen()
+})
+
+test('a full tracker asks which channel to replace', async () => {
+  const tracker = await keepTracker(phone, { channels: createForeignChannels(7) })
+  await world.show(phone, 'Tracker')
+
+  await world.press(/^Via Test\. Your tracker is full/)
+  await world.press('Club2')
+  await world.press('Replace channel')
+
+  expect(getChannelNames(tracker).slice(1, 4)).toEqual(['Club1', getGroupChannel(phone, groupId).name, 'Club3'])
+})
+
+test('a public position is pointed out, and choosing nobody turns it off', async () => {
+  const tracker = await keepTracker(phone, {
+    primaryChannel: { name: '', psk: Uint8Array.of(1), positionPrecision: 13 }
+  })
+  await world.show(phone, 'Tracker')
+  expect(screen.getByText('Its position is public')).toBeOnTheScreen()
+
+  await world.press(/^Who sees your tracker/)
+  await world.press('Save on tracker')
+
+  expect(tracker.channels[0].positionPrecision).toBe(0)
+  expect(screen.queryByText('Its position is public')).toBeNull()
+})
+
+test('a member on another preset is named', async () => {
+  await world.addTracker(phone)
+  const marco = await world.addPhone({ name: 'Marco' })
+  await world.invite(groupId, phone, marco)
+  await keepTracker(marco, { preset: 'MEDIUM_FAST' })
+  await world.clock.advance(MINUTE_MS)
+
+  await world.show(phone, 'Tracker')
+
+  expect(screen.getByText(/^Marco uses .*MediumFast and cannot hear your tracker/)).toBeOnTheScreen()
+})
+
+test('unpairing needs a confirmation and closes the screen', async () => {
+  await world.addTracker(phone)
+  await world.show(phone, 'Tracker')
+
+  await world.press('Unpair tracker')
+  expect(phone.select(selectTracker)).not.toBeNull()
+  await world.press('Unpair')
+
+  expect(phone.select(selectTracker)).toBeNull()
+  expect(screen.getByRole('button', { name: 'Create group' })).toBeOnTheScreen()
+})
