@@ -37,7 +37,7 @@ export function TrackerSection() {
         {tracker && (
           <ListRow
             icon="link-variant-off"
-            title={t('tracker:unpair.action')}
+            title={t('tracker:unpair.open')}
             onPress={() => setIsConfirmingUnpair(true)}
           />
         )}
