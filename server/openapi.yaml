@@ -86,7 +86,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: '`service_unavailable`: a backing service is unavailable. Repeat
+          description: '`service_unavailable`: the database is unavailable. Repeat
             the request.'
   /devices/me:
     delete:
@@ -130,7 +130,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: '`service_unavailable`: a backing service is unavailable. Repeat
+          description: '`service_unavailable`: the database is unavailable. Repeat
             the request.'
   /groups/{groupId}/events:
     get:
@@ -220,7 +220,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: '`service_unavailable`: a backing service is unavailable. Repeat
+          description: '`service_unavailable`: the database is unavailable. Repeat
             the request.'
   /groups/{groupId}/messages:
     post:
@@ -332,12 +332,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: '`service_unavailable`: a backing service is unavailable. Repeat
+          description: '`service_unavailable`: the database is unavailable. Repeat
             the request.'
   /health:
     get:
       operationId: getHealth
-      description: Reports whether this process reaches PostgreSQL and Redis.
+      description: 'Readiness: 200 when this process reaches PostgreSQL.'
       tags:
       - health
       responses:
@@ -370,7 +370,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: '`service_unavailable`: a backing service is unavailable. Repeat
+          description: '`service_unavailable`: the database is unavailable. Repeat
             the request.'
   /stats:
     post:
@@ -434,7 +434,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: '`service_unavailable`: a backing service is unavailable. Repeat
+          description: '`service_unavailable`: the database is unavailable. Repeat
             the request.'
 components:
   schemas:
@@ -510,7 +510,10 @@ components:
         status:
           enum:
           - ok
+          - degraded
           type: string
+          description: '`degraded`: Redis is down, so events from other processes
+            are delayed.'
       required:
       - status
     MessageEvent:

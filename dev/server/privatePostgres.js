@@ -19,7 +19,7 @@ function findPostgresProgram(name) {
   ]
   const directory = directories.find(candidate => fs.existsSync(path.join(candidate, 'initdb')))
   if (!directory) throw new Error("PostgreSQL's initdb is not on PATH.")
-  return path.join(directory, name)
+  return path.join(path.dirname(fs.realpathSync(path.join(directory, 'initdb'))), name)
 }
 
 // PostgreSQL refuses to run as root.
@@ -60,7 +60,8 @@ async function startPrivatePostgres() {
     /** Ends every server process without a checkpoint; `restart` then runs crash recovery. */
     kill: () => child.stop(IMMEDIATE_SHUTDOWN_SIGNAL),
     restart: () => child.stop(FAST_SHUTDOWN_SIGNAL).then(start),
-    getProcessId: () => child.pid
+    getProcessId: () => child.pid,
+    getOutput: () => child.getOutput()
   }
 }
 

@@ -1,4 +1,5 @@
-import { createClient, createGroup, createIdentity, createMessage, createRegisteredClient } from './serverClient'
+import { createGroup, createIdentity, createMessage } from '../../dev/server/builders'
+import { createClient, createRegisteredClient } from './serverClient'
 import { describeBothServers } from './serverTargets'
 
 const ISO_TIMESTAMP = expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/)

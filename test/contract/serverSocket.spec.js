@@ -1,4 +1,5 @@
-import { createClient, createGroup, createMessage, createReceipt, createRegisteredClient } from './serverClient'
+import { createGroup, createMessage, createReceipt } from '../../dev/server/builders'
+import { createClient, createRegisteredClient } from './serverClient'
 import { describeBothServers } from './serverTargets'
 
 const PING = { type: 'ping' }

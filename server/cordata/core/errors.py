@@ -1,19 +1,15 @@
 """One error format, `{code, detail, field?}`, for HTTP responses and socket frames."""
 
-import logging
 from collections.abc import Iterator
 from typing import Any, NotRequired, TypedDict
 
-from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from rest_framework import status
 from rest_framework.exceptions import APIException, ErrorDetail, ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
-logger = logging.getLogger(__name__)
-
-DATABASE_CONNECTION_ERRORS = (OperationalError, InterfaceError)
+from .database import DATABASE_CONNECTION_ERRORS, recover_from_database_error
 
 
 class ErrorBody(TypedDict):
@@ -25,7 +21,7 @@ class ErrorBody(TypedDict):
 class ServiceUnavailable(APIException):
     status_code = status.HTTP_503_SERVICE_UNAVAILABLE
     default_code = "service_unavailable"
-    default_detail = "A backing service is unavailable. Repeat the request."
+    default_detail = "The database is unavailable. Repeat the request."
     wait = 1  # DRF sends this attribute as Retry-After.
 
 
@@ -56,7 +52,7 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
     from rest_framework.views import exception_handler
 
     if isinstance(exception, DATABASE_CONNECTION_ERRORS):
-        logger.warning("The database is unavailable: %s", exception)
+        recover_from_database_error(exception)
         exception = ServiceUnavailable()
     response = exception_handler(exception, context)
     if response is not None and isinstance(exception, APIException):

@@ -8,7 +8,6 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from .errors import ServiceUnavailable
 from .schema import RETRY_AFTER_HEADER, describe_errors
 from .views import AnonymousView
 
@@ -16,7 +15,10 @@ REDIS_TIMEOUT_SECONDS = 1
 
 
 class HealthSerializer(serializers.Serializer[Any]):
-    status = serializers.ChoiceField(["ok"])
+    status = serializers.ChoiceField(
+        ["ok", "degraded"],
+        help_text="`degraded`: Redis is down, so events from other processes are delayed.",
+    )
 
 
 class HealthView(AnonymousView):
@@ -26,21 +28,21 @@ class HealthView(AnonymousView):
         responses={200: HealthSerializer, **describe_errors(429, 503)},
     )
     def get(self, request: Request) -> Response:
-        """Reports whether this process reaches PostgreSQL and Redis."""
+        """Readiness: 200 when this process reaches PostgreSQL."""
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
-        if settings.REDIS_URL:
-            ping_redis(settings.REDIS_URL)
-        return Response({"status": "ok"})
+        # A process without Redis still serves, so a load balancer must not take it out.
+        is_degraded = bool(settings.REDIS_URL) and not is_redis_available(settings.REDIS_URL)
+        return Response({"status": "degraded" if is_degraded else "ok"})
 
 
-def ping_redis(redis_url: str) -> None:
+def is_redis_available(redis_url: str) -> bool:
     try:
         with Redis.from_url(
             redis_url,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
         ) as client:
-            client.ping()
-    except RedisError as error:
-        raise ServiceUnavailable("Redis is unavailable.") from error
+            return bool(client.ping())
+    except RedisError:
+        return False

@@ -4,7 +4,7 @@ from http import HTTPStatus
 
 from cordata import limits
 
-from .asgi_types import AsgiApplication, AsgiMessage, Receive, Scope, Send
+from .asgi_types import AsgiApplication, AsgiMessage, Headers, Receive, Scope, Send
 from .errors import ErrorBody
 
 
@@ -41,10 +41,19 @@ class BufferedBodyMiddleware:
         async def receive_buffered_body() -> AsgiMessage:
             return {"type": "http.request", "body": body, "more_body": False}
 
-        # Django ignores the body of a chunked request, which has no Content-Length.
-        headers = [header for header in scope["headers"] if header[0] != b"content-length"]
-        headers.append((b"content-length", b"%d" % len(body)))
+        headers = normalize_body_headers(scope["headers"], len(body))
         await self.application({**scope, "headers": headers}, receive_buffered_body, send)
+
+
+def normalize_body_headers(headers: Headers, body_length: int) -> Headers:
+    content_type = dict(headers).get(b"content-type", b"")
+    return [
+        *(header for header in headers if header[0] not in (b"content-length", b"content-type")),
+        # Django ignores the body of a chunked request, which has no Content-Length.
+        (b"content-length", b"%d" % body_length),
+        # JSON has no parameters, and Django raises on one that names an unusable charset.
+        (b"content-type", content_type.partition(b";")[0]),
+    ]
 
 
 async def read_body(receive: Receive) -> bytes:

@@ -17,7 +17,7 @@ ERROR_DESCRIPTIONS = {
     413: f"`body_too_large`: the body exceeds {limits.MAX_BODY_BYTES} bytes.",
     415: "`unsupported_media_type`: the body is not application/json.",
     429: "`throttled`: the rate limit is exceeded.",
-    503: "`service_unavailable`: a backing service is unavailable. Repeat the request.",
+    503: "`service_unavailable`: the database is unavailable. Repeat the request.",
 }
 BODY_ERROR_STATUSES = (400, 408, 413, 415)
 

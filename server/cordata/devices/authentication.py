@@ -1,5 +1,6 @@
 import re
-from typing import Any
+from typing import Any, cast
+from uuid import UUID
 
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import NotAuthenticated
@@ -33,3 +34,8 @@ class DeviceAuthentication(BaseAuthentication):
 
     def authenticate_header(self, request: Request) -> str:
         return "Device"
+
+
+def get_device_id(request: Request) -> UUID:
+    """Returns the deviceUserId of a request that DeviceAuthentication accepted."""
+    return cast(Device, request.user).id

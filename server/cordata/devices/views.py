@@ -11,6 +11,7 @@ from cordata.core.fields import SecretField, UuidField
 from cordata.core.schema import BODY_ERROR_STATUSES, RETRY_AFTER_HEADER, describe_errors
 from cordata.core.views import AnonymousView
 
+from .authentication import get_device_id
 from .models import Device, hash_secret
 
 
@@ -63,5 +64,5 @@ class CurrentDeviceView(APIView):
     )
     def delete(self, request: Request) -> Response:
         """Deletes the device's credentials. Messages that it uploaded stay until they expire."""
-        Device.objects.filter(pk=request.user.pk).delete()
+        Device.objects.filter(id=get_device_id(request)).delete()
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,5 +1,4 @@
 import asyncio
-import logging
 import time
 from contextlib import suppress
 from typing import Any
@@ -13,7 +12,7 @@ from rest_framework.exceptions import APIException, Throttled, ValidationError
 
 from cordata import limits
 from cordata.core.asgi_types import AsgiMessage, Receive, Scope, Send
-from cordata.core.errors import DATABASE_CONNECTION_ERRORS
+from cordata.core.database import DATABASE_CONNECTION_ERRORS
 from cordata.core.throttling import TokenBucket
 from cordata.devices.authentication import authenticate_device
 
@@ -24,8 +23,6 @@ from .fanout import fanout
 from .frames import encode_error_frame, encode_heads_frame, parse_frame
 from .log_reader import get_or_create_logs
 from .receipt_batcher import ReceiptBatcher
-
-logger = logging.getLogger(__name__)
 
 CLOSE_TRY_AGAIN_LATER = 1013
 CLOSE_UNAUTHENTICATED = 4401
@@ -53,8 +50,7 @@ class RelayConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         try:
             await super().__call__(scope, receive, send)
-        except DATABASE_CONNECTION_ERRORS as error:
-            logger.warning("Closing a socket; the database is unavailable: %s", error)
+        except DATABASE_CONNECTION_ERRORS:
             await self.close(CLOSE_TRY_AGAIN_LATER)
         finally:
             for task in self.tasks:
@@ -149,8 +145,6 @@ class RelayConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
             delay = self.last_pong_at + settings.SOCKET_HEARTBEAT_SECONDS - time.monotonic()
             if delay > 0:
                 await asyncio.sleep(delay)
-                continue
-            try:
-                await self.send_pong()
-            except DATABASE_CONNECTION_ERRORS as error:
-                logger.warning("Skipped a heartbeat; the database is unavailable: %s", error)
+            else:
+                with suppress(*DATABASE_CONNECTION_ERRORS):
+                    await self.send_pong()

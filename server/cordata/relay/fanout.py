@@ -12,7 +12,7 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator, Collection
 from contextlib import asynccontextmanager, suppress
-from typing import Any, NamedTuple, Protocol
+from typing import NamedTuple, Protocol
 from uuid import UUID, uuid4
 
 from channels.layers import get_channel_layer
@@ -21,6 +21,7 @@ from redis import RedisError
 logger = logging.getLogger(__name__)
 
 REDIS_TIMEOUT_SECONDS = 3
+MAX_REMOTE_QUEUE_LENGTH = 1000
 
 
 class Subscriber(Protocol):
@@ -39,16 +40,22 @@ class Fanout:
     def __init__(self) -> None:
         self.channel_name = f"process.{uuid4().hex}"
         self.subscribers_by_group: dict[UUID, set[Subscriber]] = {}
+        self.remote_queue: asyncio.Queue[tuple[UUID, list[Delivery]]] = asyncio.Queue(
+            MAX_REMOTE_QUEUE_LENGTH
+        )
 
     def start(self) -> None:
         self.loop = asyncio.get_running_loop()
         self.channel_layer = get_channel_layer("relay")
-        self.receiver_task = asyncio.create_task(self.receive_remote_deliveries())
+        self.tasks = [
+            asyncio.create_task(self.receive_remote_deliveries()),
+            asyncio.create_task(self.send_remote_deliveries()),
+        ]
 
     async def stop(self) -> None:
-        self.receiver_task.cancel()
-        with suppress(asyncio.CancelledError):
-            await self.receiver_task
+        for task in self.tasks:
+            task.cancel()
+        await asyncio.wait(self.tasks)
 
     async def subscribe(self, subscriber: Subscriber, group_ids: Collection[UUID]) -> None:
         """Idempotent. A repeated call retries the Redis subscriptions that failed."""
@@ -68,26 +75,32 @@ class Fanout:
                 if group_id not in self.subscribers_by_group:
                     await self.channel_layer.group_discard(group_id.hex, self.channel_name)
 
-    async def publish(self, group_id: UUID, deliveries: list[Delivery]) -> None:
-        self.deliver_locally(group_id, deliveries)
-        message: dict[str, Any] = {
-            "type": "deliveries",
-            "origin": self.channel_name,
-            "group_id": group_id.hex,
-            "deliveries": deliveries,
-        }
-        async with tolerate_redis_failure("publish"):
-            await self.channel_layer.group_send(group_id.hex, message)
-
     def publish_from_thread(self, group_id: UUID, deliveries: list[Delivery]) -> None:
-        """Returns at once, so that a view never waits for Redis."""
-        asyncio.run_coroutine_threadsafe(self.publish(group_id, deliveries), self.loop)
+        """Returns at once, so that a database thread never waits for Redis."""
+        self.loop.call_soon_threadsafe(self.publish, group_id, deliveries)
+
+    def publish(self, group_id: UUID, deliveries: list[Delivery]) -> None:
+        self.deliver_locally(group_id, deliveries)
+        with suppress(asyncio.QueueFull):
+            self.remote_queue.put_nowait((group_id, deliveries))
 
     def deliver_locally(self, group_id: UUID, deliveries: list[Delivery]) -> None:
         for subscriber in self.subscribers_by_group.get(group_id, ()):
             for text, device_id in deliveries:
                 if device_id is None or device_id == subscriber.device_id:
                     subscriber.enqueue_frame(text)
+
+    async def send_remote_deliveries(self) -> None:
+        while True:
+            group_id, deliveries = await self.remote_queue.get()
+            message = {
+                "type": "deliveries",
+                "origin": self.channel_name,
+                "group_id": group_id.hex,
+                "deliveries": deliveries,
+            }
+            async with tolerate_redis_failure("publish"):
+                await self.channel_layer.group_send(group_id.hex, message)
 
     async def receive_remote_deliveries(self) -> None:
         while True:

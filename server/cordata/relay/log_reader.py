@@ -28,10 +28,13 @@ class EventPage:
 
 def get_or_create_logs(group_ids: Collection[UUID]) -> list[GroupLog]:
     logs_by_id = GroupLog.objects.in_bulk(group_ids)
-    return [
-        logs_by_id.get(group_id) or GroupLog.objects.get_or_create(id=group_id)[0]
-        for group_id in group_ids
-    ]
+    # Sorted, so that two concurrent inserts of the same ids cannot deadlock.
+    missing_ids = sorted(set(group_ids) - logs_by_id.keys())
+    if missing_ids:
+        new_logs = [GroupLog(id=group_id) for group_id in missing_ids]
+        GroupLog.objects.bulk_create(new_logs, ignore_conflicts=True)
+        logs_by_id |= GroupLog.objects.in_bulk(missing_ids)
+    return [logs_by_id[group_id] for group_id in group_ids]
 
 
 def read_page(group_id: UUID, after_sequence: int) -> EventPage:

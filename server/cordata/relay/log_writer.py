@@ -5,6 +5,7 @@ cannot take the same sequence, store the same id twice, or commit out of sequenc
 """
 
 from collections.abc import Sequence
+from contextlib import suppress
 from uuid import UUID
 
 from django.db import transaction
@@ -20,9 +21,8 @@ def append_message(
 ) -> tuple[Message, bool]:
     """Returns the stored message, and whether this call stored it."""
     log = lock_log(group_id)
-    stored_message = Message.objects.filter(group_id=group_id, message_id=message_id).first()
-    if stored_message is not None:
-        return stored_message, False
+    with suppress(Message.DoesNotExist):
+        return Message.objects.get(group_id=group_id, message_id=message_id), False
 
     message = Message.objects.create(
         group_id=group_id,

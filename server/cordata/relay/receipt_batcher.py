@@ -7,7 +7,7 @@ from uuid import UUID
 from rest_framework.exceptions import Throttled
 
 from cordata import limits
-from cordata.core.errors import DATABASE_CONNECTION_ERRORS
+from cordata.core.database import DATABASE_CONNECTION_ERRORS
 
 from .broadcast import broadcast_receipts
 from .database_threads import run_in_database_thread
@@ -48,8 +48,8 @@ class ReceiptBatcher:
                 keys = list(islice(pending, limits.MAX_RECEIPTS_PER_FRAME))
                 batch = [pending.pop(key) for key in keys]
                 await run_in_database_thread(store_and_broadcast, group_id, batch)
-        except DATABASE_CONNECTION_ERRORS as error:
-            logger.warning("Dropped a batch of receipts; the database is unavailable: %s", error)
+        except DATABASE_CONNECTION_ERRORS:
+            logger.warning("Dropped the pending receipts of a group.")
         finally:
             del self.pending_by_group[group_id]
             del self.tasks_by_group[group_id]

@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 
 from cordata.core.fields import SECRET_SCHEMA
 from cordata.core.schema import BODY_ERROR_STATUSES, RETRY_AFTER_HEADER, describe_errors
+from cordata.devices.authentication import get_device_id
 
 from .access import HasGroupToken
 from .broadcast import broadcast_message
@@ -51,7 +52,7 @@ class MessageListView(GroupView):
     def post(self, request: Request, groupId: UUID) -> Response:
         """Appends an encrypted message to the group's log. Idempotent on `id`, for any device."""
         upload = message_upload_serializer.run_validation(request.data)
-        uploader_id = request.user.pk
+        uploader_id = get_device_id(request)
 
         message, is_new = append_message(groupId, upload["id"], uploader_id, upload["ciphertext"])
         broadcast_message(message, uploader_id)

@@ -80,6 +80,8 @@ REST_FRAMEWORK = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "cordata.core.errors.handle_exception",
+    # An error message can quote input with a lone surrogate, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "UNAUTHENTICATED_USER": None,
     "URL_FORMAT_OVERRIDE": None,
 }
