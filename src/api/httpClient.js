@@ -3,6 +3,7 @@ import createClient from 'openapi-fetch'
 import { toBase64url } from '../tools/bytes'
 import { SECOND_MS } from '../tools/durations'
 import { withTimeout } from '../tools/timer'
+import { isEventPage, isLogEvent } from './serverData'
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS
 
@@ -73,10 +74,13 @@ export function createHttpClient({ platform: { config, clock, network }, keyring
       if (stored?.id !== envelope.id) throw new ApiError(`The response does not confirm message ${envelope.id}`)
     },
 
-    getEvents: (groupId, afterSequence) =>
-      requestGroup(groupId, (options) =>
+    async getEvents(groupId, afterSequence) {
+      const page = await requestGroup(groupId, (options) =>
         client.GET('/groups/{groupId}/events', { params: { path: { groupId }, query: { afterSequence } }, ...options })
-      ),
+      )
+      if (!isEventPage(page)) throw new ApiError(`The response after sequence ${afterSequence} is not an event page`)
+      return { ...page, events: page.events.filter(isLogEvent) }
+    },
 
     postStatistics: (names) =>
       request((signal) => client.POST('/stats', { body: { events: names.map((name) => ({ name })) }, signal }))

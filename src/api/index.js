@@ -4,5 +4,5 @@ import { createSocketClient } from './socketClient'
 export function createApi({ platform, keyring }) {
   const http = createHttpClient({ platform, keyring })
   const socket = createSocketClient({ platform, keyring, registerDevice: http.registerDevice })
-  return { ...http, socket, onSocketFrame: socket.onFrame }
+  return { ...http, socket }
 }

@@ -5,6 +5,7 @@ import { createEmitter } from '../tools/emitter'
 import { getRandomDelay } from '../tools/random'
 import { createTimer } from '../tools/timer'
 import { formatAuthorization, REQUEST_TIMEOUT_MS } from './httpClient'
+import { isHeadsFrame, isLogEvent } from './serverData'
 
 const UNAUTHORIZED_CLOSE_CODE = 4401
 
@@ -65,7 +66,7 @@ export function createSocketClient({
       pingTimer.start(appState.isActive() ? ACTIVE_PING_INTERVAL_MS : IDLE_PING_INTERVAL_MS)
     }
     setOnline(true)
-    frames.emit(frame)
+    if (isLogEvent(frame) || isHeadsFrame(frame)) frames.emit(frame)
   }
 
   function handleOpen() {
@@ -151,6 +152,7 @@ export function createSocketClient({
     send,
     isOnline: () => isOnline,
     onOpen: openings.subscribe,
+    /** Reports log events and `joined` and `pong` frames. The event of an upload makes `message:ack` redundant. */
     onFrame: frames.subscribe,
     onStatusChange: statusChanges.subscribe
   }

@@ -1,9 +1,5 @@
 import { insertLoggedReceipts, insertReceipt, markMessagesReached } from '../../store/db/receipts'
 import { getHeardChanges, updateMember } from '../../store/members'
-import { MINUTE_MS } from '../../tools/durations'
-
-// `lastHeardAt` is shown in minutes, so a receipt updates it only when it is this much newer.
-const LAST_HEARD_RESOLUTION_MS = MINUTE_MS
 
 async function markReached({ query, group, changedIds }, messageIds, route) {
   if (messageIds.length === 0) return
@@ -21,10 +17,7 @@ export async function ingestLoggedReceipts(transaction, receipts, storedAt) {
   const memberIds = new Set(receipts.filter(({ via }) => via === 'internet').map(({ memberId }) => memberId))
   memberIds.delete(group.memberId)
   for (const memberId of memberIds) {
-    await updateMember(transaction, memberId, (member, { isNew }) => {
-      const isStale = !isNew && Math.min(storedAt, now) - member.lastHeardAt >= LAST_HEARD_RESOLUTION_MS
-      return isStale && getHeardChanges(member, storedAt, now)
-    })
+    await updateMember(transaction, memberId, (member, { isNew }) => !isNew && getHeardChanges(member, storedAt, now))
   }
 }
 

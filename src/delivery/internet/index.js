@@ -42,8 +42,10 @@ export function startInternetService(context) {
   }
 
   function handleFrame(frame) {
-    if (frame.type === 'message' || frame.type === 'receipt') groupWorkers.get(frame.groupId)?.log.handleEvent(frame)
-    if (frame.type !== 'joined' && frame.type !== 'pong') return
+    if (frame.type === 'message' || frame.type === 'receipt') {
+      groupWorkers.get(frame.groupId)?.log.handleEvent(frame)
+      return
+    }
     for (const head of frame.groups) {
       groupWorkers.get(head.groupId)?.log.handleHead(head)
       groupWorkers.get(head.groupId)?.receipts.sendAll()

@@ -1,6 +1,6 @@
 import { decryptEnvelope } from '../../protocol/envelope'
 import { readCursor, saveCursor } from '../../store/db/cursors'
-import { requeueOwnUploads } from '../../store/db/outgoingMessages'
+import { requeueUploads } from '../../store/db/outgoingMessages'
 import { requeueReceipts } from '../../store/db/receipts'
 import { updateMember } from '../../store/members'
 import { updateGroup } from '../../store/messages'
@@ -20,10 +20,10 @@ function takeConsecutive(events, sequence) {
   return consecutiveEvents
 }
 
-/** Queues what this phone had given the server. Reading the restored log takes out what the server still has. */
+/** Queues what the server had. Reading the restored log takes out what the server still has. */
 async function requeueAfterRestore(transaction) {
   const { query, group, now } = transaction
-  await requeueOwnUploads(query, group.id, now - LOG_RETENTION_MS)
+  await requeueUploads(query, group.id, now - LOG_RETENTION_MS)
   await requeueReceipts(query, group.id, group.memberId, now - LOG_RETENTION_MS)
   await updateMember(transaction, group.memberId, (self, { isNew }) => !isNew && { needsUpload: true })
 }
@@ -40,7 +40,6 @@ export function createLogReader({ platform, store, api, keyring, database }, gro
   async function ingestEvent(transaction, event, cursor) {
     const storedAt = Date.parse(event.storedAt)
     if (event.type === 'receipt') return ingestLoggedReceipts(transaction, event.receipts, storedAt)
-    if (event.type !== 'message') return
 
     const { key } = keyring.getGroupKeys(groupId)
     const payload = decryptEnvelope(platform.crypto, { key, groupId, id: event.id, ciphertext: event.ciphertext })

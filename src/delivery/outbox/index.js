@@ -1,6 +1,8 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+
 import { failQueuedMessages, readOldestQueued } from '../../store/db/outgoingMessages'
 import { messagesChanged, updateGroup } from '../../store/messages'
-import { storeOutboxEntries, unsavedSosComposed } from '../../store/outbox'
+import { entryRestored, storeOutboxEntries, unsavedSosComposed } from '../../store/outbox'
 import { DAY_MS, HOUR_MS } from '../../tools/durations'
 import { createTask } from '../../tools/task'
 import { createTimer } from '../../tools/timer'
@@ -32,7 +34,7 @@ export function startOutboxService({ platform: { clock }, store, database, start
   }
 
   const subscriptions = [
-    startListening({ actionCreator: unsavedSosComposed, effect: storageTask.request }),
+    startListening({ matcher: isAnyOf(unsavedSosComposed, entryRestored), effect: storageTask.request }),
     startListening({
       actionCreator: messagesChanged,
       effect: ({ payload: { rows = [] } }) => rows.some(({ isOwn }) => isOwn) && expiryTask.request()

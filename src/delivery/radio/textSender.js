@@ -22,6 +22,8 @@ import { createTask } from '../../tools/task'
 import { PRIORITIES } from './transmitQueue'
 
 const MAX_TEXT_COPY_COUNT = 2
+// Of a backlog from the internet only the newest messages are forwarded. Members get the others by sync.
+const MAX_FORWARD_COUNT = 20
 
 // A forwarder first listens for the author's or another forwarder's copy.
 const FORWARD_DELAY = { minMs: 5 * SECOND_MS, maxMs: 25 * SECOND_MS }
@@ -30,6 +32,8 @@ const SECOND_COPY_DELAY = { minMs: 2 * SECOND_MS, maxMs: 6 * SECOND_MS }
 
 // After these errors the packet has certainly not left the tracker.
 const DEFINITE_REFUSALS = ['dutyCycle', 'noChannel', 'queueFull']
+
+const getJobKey = (messageId) => `text:${messageId}`
 
 /** Sends the first radio copy of one group's messages: this phone's own, and those that it forwards from the internet. */
 export function createTextSender({ platform: { clock, crypto }, store, database }, queue, group) {
@@ -56,7 +60,7 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
     const [message] = await readMessagesById(query, [id])
     const members = selectMembers(store.getState(), group.id)
     if (!needsRadioCopy(message, members, now) || (textCopyCount > 0 && !needsSecondTextCopy(message, members))) {
-      await removeFromRadioQueue(query, id)
+      await removeFromRadioQueue(query, [id])
       return null
     }
     // Companions have seen a companion's text, or should not get it back from a member.
@@ -103,15 +107,26 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
     return isOwn ? 0 : getRandomDelay(crypto, isSos ? SOS_FORWARD_DELAY : FORWARD_DELAY)
   }
 
+  async function readEntries() {
+    const entries = await readRadioQueue(database.query, group.id, clock.now() - DAY_MS)
+    const excessEntries = new Set(entries.filter(({ isOwn, isSos }) => !isOwn && !isSos).slice(0, -MAX_FORWARD_COUNT))
+    if (excessEntries.size === 0) return entries
+
+    const excessIds = [...excessEntries].map(({ id }) => id)
+    await update(({ query }) => removeFromRadioQueue(query, excessIds))
+    excessIds.forEach((id) => queue.remove(getJobKey(id)))
+    return entries.filter((entry) => !excessEntries.has(entry))
+  }
+
   async function queueMessages({ isStopped }) {
     if (!selectHasGroupRadio(store.getState(), group.id)) return
     const includesSecondCopies = hasHeardNode
     hasHeardNode = false
-    const entries = await readRadioQueue(database.query, group.id, clock.now() - DAY_MS)
+    const entries = await readEntries()
     if (isStopped()) return
 
     for (const entry of entries) {
-      const key = `text:${entry.id}`
+      const key = getJobKey(entry.id)
       if (queue.has(key) || unacknowledgedIds.has(entry.id)) continue
       if (entry.textCopyCount > 0 && !includesSecondCopies) continue
       const priority = entry.isSos ? PRIORITIES.sos : PRIORITIES.message

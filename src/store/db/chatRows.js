@@ -1,7 +1,5 @@
-import { readMessages } from './messages'
+import { readMessages, SESSION_FILTER } from './messages'
 import { toRoutes } from './routes'
-
-const SESSION_FILTER = 'group_id = ? AND sender_id = ? AND sos_counter = ?'
 
 /**
  * The one row that the chat shows for an SOS session, with its newest position and all its receipts.

@@ -29,14 +29,16 @@ export function createDatabase(adapter) {
     })
   }
 
-  async function migrate(query) {
-    const [{ user_version: version }] = await query('PRAGMA user_version')
+  async function migrate() {
+    const [{ user_version: version }] = await runExclusive(() => execute('PRAGMA user_version'))
     if (version > SCHEMA_MIGRATIONS.length) {
       throw new Error(`Database version ${version} is newer than the supported version ${SCHEMA_MIGRATIONS.length}`)
     }
     if (version === SCHEMA_MIGRATIONS.length) return
-    for (const statement of SCHEMA_MIGRATIONS.slice(version).flat()) await query(statement)
-    await query(`PRAGMA user_version = ${SCHEMA_MIGRATIONS.length}`)
+    await transaction(async (query) => {
+      for (const statement of SCHEMA_MIGRATIONS.slice(version).flat()) await query(statement)
+      await query(`PRAGMA user_version = ${SCHEMA_MIGRATIONS.length}`)
+    })
   }
 
   return {
@@ -46,7 +48,7 @@ export function createDatabase(adapter) {
     transaction,
     async open(keyHex) {
       connection ??= await adapter.open(keyHex)
-      await transaction(migrate)
+      await migrate()
     },
     close: () =>
       runExclusive(async () => {

@@ -1,5 +1,6 @@
 import { decodeRadioMessageId } from '../../protocol/identifiers'
 import { encodePayload, getPayloadPosition, isTooLongForRadio, MESSAGE_KINDS } from '../../protocol/payload'
+import { MAX_TEXT_COPY_AGE_MS } from '../../protocol/radioRules'
 import { MINUTE_MS, SECOND_MS } from '../../tools/durations'
 import { toRouteColumns, toRoutes } from './routes'
 
@@ -59,21 +60,26 @@ export async function readMessages(query, whereSql, params) {
 export const readMessagesById = (query, messageIds) =>
   readMessages(query, 'id IN (SELECT value FROM json_each(?))', [JSON.stringify([...messageIds])])
 
-async function hasSosAlert(query, groupId, senderId, sosCounter) {
-  const rows = await query(
-    "SELECT 1 FROM messages WHERE group_id = ? AND sender_id = ? AND sos_counter = ? AND kind = 'sos' LIMIT 1",
-    [groupId, senderId, sosCounter]
-  )
+/** Selects one SOS session. Its parameters are `[groupId, senderId, sosCounter]`. */
+export const SESSION_FILTER = 'group_id = ? AND sender_id = ? AND sos_counter = ?'
+
+async function hasSosMessage(query, session, kind) {
+  const rows = await query(`SELECT 1 FROM messages WHERE ${SESSION_FILTER} AND kind = ? LIMIT 1`, [...session, kind])
   return rows.length > 0
 }
 
-const supersedeSosAlerts = (query, groupId, senderId, sosCounter) =>
-  query(
-    `WITH alerts AS (SELECT id, counter FROM messages WHERE group_id = ? AND sender_id = ? AND sos_counter = ? AND kind = 'sos')
-     UPDATE messages SET is_superseded = 1, needs_upload = 0, needs_radio = 0
-     WHERE is_superseded = 0 AND id IN (SELECT id FROM alerts WHERE counter < (SELECT max(counter) FROM alerts))`,
-    [groupId, senderId, sosCounter]
+/** A newer alert replaces older ones on both routes. After the cancel, no alert is shown to companions. */
+async function dequeueSosAlerts(query, session) {
+  const alertFilter = `${SESSION_FILTER} AND kind = 'sos' AND is_superseded = 0`
+  await query(
+    `UPDATE messages SET is_superseded = 1, needs_upload = 0, needs_radio = 0
+     WHERE ${alertFilter} AND counter < (SELECT max(counter) FROM messages WHERE ${alertFilter})`,
+    [...session, ...session]
   )
+  if (await hasSosMessage(query, session, 'sos_cancel')) {
+    await query(`UPDATE messages SET needs_radio = 0 WHERE ${alertFilter}`, session)
+  }
+}
 
 /**
  * Stores a message unless its id is known, and returns whether it was new. `route` is how it arrived,
@@ -85,7 +91,8 @@ export async function insertMessage(
 ) {
   const { senderId, counter } = decodeRadioMessageId(payload.i)
   const kind = MESSAGE_KINDS[payload.k]
-  const isListed = kind !== 'sos' || !(await hasSosAlert(query, groupId, senderId, payload.x))
+  const isRecent = receivedAt - payload.t * SECOND_MS <= MAX_TEXT_COPY_AGE_MS
+  const isListed = kind !== 'sos' || !(await hasSosMessage(query, [groupId, senderId, payload.x], 'sos'))
   const rows = await query(
     `INSERT INTO messages (
        id, group_id, sender_id, counter, kind, sos_counter, payload, created_at, received_at, queued_at,
@@ -110,10 +117,10 @@ export async function insertMessage(
       ...toRouteColumns(route),
       route ? 'sent' : 'queued',
       Number(route !== 'internet'),
-      Number(route !== 'radio' && !isHistory && !isTooLongForRadio(payload))
+      Number(route !== 'radio' && isRecent && !isHistory && !isTooLongForRadio(payload))
     ]
   )
-  if (rows.length > 0 && kind === 'sos') await supersedeSosAlerts(query, groupId, senderId, payload.x)
+  if (rows.length > 0 && payload.x !== undefined) await dequeueSosAlerts(query, [groupId, senderId, payload.x])
   return rows.length > 0
 }
 

@@ -54,8 +54,10 @@ export const countTextCopy = (query, messageId, maxCopyCount) =>
     [maxCopyCount, messageId]
   )
 
-export const removeFromRadioQueue = (query, messageId) =>
-  query('UPDATE messages SET needs_radio = 0 WHERE id = ?', [messageId])
+export const removeFromRadioQueue = (query, messageIds) =>
+  query('UPDATE messages SET needs_radio = 0 WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(messageIds)
+  ])
 
 // An SOS alert or cancel never fails.
 const EXPIRABLE_FILTER = "state = 'queued' AND sos_counter IS NULL"
@@ -87,11 +89,11 @@ export const requeueFailedMessage = (query, { id, isTooLongForRadio }, now) =>
 
 export const deleteMessage = (query, messageId) => query('DELETE FROM messages WHERE id = ?', [messageId])
 
-/** Queues for upload again the messages that this phone sent after `receivedAfter`. */
-export const requeueOwnUploads = (query, groupId, receivedAfter) =>
+/** Queues for upload again the messages that the server had, and that this phone stored after `receivedAfter`. */
+export const requeueUploads = (query, groupId, receivedAfter) =>
   query(
     `UPDATE messages SET needs_upload = 1
-     WHERE group_id = ? AND is_own = 1 AND via_internet = 1 AND is_superseded = 0 AND received_at > ?`,
+     WHERE group_id = ? AND is_history = 0 AND via_internet = 1 AND is_superseded = 0 AND received_at > ?`,
     [groupId, receivedAfter]
   )
 

@@ -1,7 +1,11 @@
 // Changes to one member, each inside a GroupTransaction (see updateGroup).
 import { shouldReplacePosition } from '../../protocol/positions'
 import { createUnknownMember } from '../../protocol/reach'
+import { MINUTE_MS } from '../../tools/durations'
 import { readMember, saveMember } from '../db/members'
+
+// `lastHeardAt` is shown in minutes, so a smaller change is not worth a write.
+const LAST_HEARD_RESOLUTION_MS = MINUTE_MS
 
 /**
  * Merges `getChanges(member)` into a member's row, which it creates if necessary; a falsy result changes nothing.
@@ -20,7 +24,8 @@ export async function updateMember(transaction, memberId, getChanges) {
     needsRadio: false
   }
   const changes = getChanges(member, { isNew: storedMember === null })
-  if (!changes) return false
+  const isUnchanged = storedMember && Object.keys(changes || {}).every((field) => changes[field] === member[field])
+  if (!changes || isUnchanged) return false
   await saveMember(query, { ...member, ...changes })
   transaction.hasMemberChanges = true
   return storedMember === null
@@ -34,6 +39,7 @@ export function getPositionChanges(member, position, { route, now }) {
   return shouldReplacePosition(member.lastPosition, lastPosition) ? { lastPosition } : {}
 }
 
-export const getHeardChanges = (member, heardAt, now) => ({
-  lastHeardAt: Math.max(member.lastHeardAt ?? 0, Math.min(heardAt, now))
-})
+export function getHeardChanges(member, heardAt, now) {
+  const lastHeardAt = Math.min(heardAt, now)
+  return lastHeardAt - (member.lastHeardAt ?? 0) >= LAST_HEARD_RESOLUTION_MS ? { lastHeardAt } : {}
+}

@@ -1,4 +1,4 @@
-import { createAction, createSelector, createSlice } from '@reduxjs/toolkit'
+import { createAction, createSelector, createSlice, original } from '@reduxjs/toolkit'
 
 import { groupRemoved, selectGroup } from '../groups/groupsSlice'
 
@@ -20,7 +20,7 @@ const membersSlice = createSlice({
   reducers: {
     membersChanged(state, { payload: { groupId, members } }) {
       // An unchanged member keeps its object, so that components showing it do not render again.
-      const previousMembers = state.byGroupId[groupId] ?? NO_MEMBERS
+      const previousMembers = original(state).byGroupId[groupId] ?? NO_MEMBERS
       state.byGroupId[groupId] = members.map((member) => {
         const previous = previousMembers.find(({ memberId }) => memberId === member.memberId)
         return isSameMember(previous, member) ? previous : member

@@ -15,6 +15,9 @@ const outboxSlice = createSlice({
       state.counters[groupId] = counter
       state.entries.push({ groupId, id, payload, composedAt })
     },
+    entryRestored(state, { payload: entry }) {
+      state.entries.push(entry)
+    },
     entryRemoved(state, { payload: { id } }) {
       state.entries = state.entries.filter((entry) => entry.id !== id)
     }
@@ -29,7 +32,7 @@ const outboxSlice = createSlice({
 
 export default outboxSlice.reducer
 
-export const { entryRemoved, messageComposed } = outboxSlice.actions
+export const { entryRemoved, entryRestored, messageComposed } = outboxSlice.actions
 
 export const selectOutboxEntries = (state) => state.outgoing.outbox.entries
 export const selectNextCounter = (state, groupId) => (state.outgoing.outbox.counters[groupId] ?? 0) + 1

@@ -154,7 +154,7 @@ export function createRadioSync(context, queue, group) {
     handleMessage,
     handleFrame,
     handleNodeHeard,
-    handleMessagesChanged: prober.handleNewMessage,
+    handleMessagesChanged: prober.handleMessagesChanged,
     setEnabled: prober.setEnabled,
     stop: prober.stop
   }

@@ -9,7 +9,7 @@ import {
   getProvenRanges
 } from '../../../protocol/radioRules'
 import { createMemberRecord } from '../profileSender'
-import { MAX_TARGETED_REQUEST_COUNT } from './timing'
+import { MAX_CARRIED_REQUEST_COUNT, MAX_TARGETED_REQUEST_COUNT } from './timing'
 
 const findMember = (members, memberId) => members.find((member) => member.memberId === memberId)
 
@@ -46,14 +46,22 @@ export const createProbeItem = (memberId, hopLimit, isPending) => ({
   }
 })
 
-/** Asks anyone in range for the receipts that this phone lacks for its own messages. */
-export const createReceiptRequestsItem = (ownMemberId) => ({
+/**
+ * Asks anyone in range for missing receipts: all those for this phone's messages, and a few for other authors',
+ * which carries receipts across several hops. `round` rotates through the latter.
+ */
+export const createReceiptRequestsItem = (ownMemberId, round) => ({
   key: 'receiptRequests',
   hopLimit: 0,
   createRecords({ messages, members }) {
-    const others = members.filter(({ memberId, source }) => memberId !== ownMemberId && source === 'app')
-    const ownMessages = messages.filter(({ isOwn }) => isOwn)
-    return others.flatMap((member) => createReceiptRequests(findUnconfirmed(ownMessages, member), member.memberId))
+    const requests = members
+      .filter(({ memberId, source }) => memberId !== ownMemberId && source === 'app')
+      .flatMap((member) => createReceiptRequests(findUnconfirmed(messages, member), member.memberId))
+    const ownRequests = requests.filter(({ authorId }) => authorId === ownMemberId)
+    const otherRequests = requests.filter(({ authorId }) => authorId !== ownMemberId)
+    const pageCount = Math.ceil(otherRequests.length / MAX_CARRIED_REQUEST_COUNT)
+    const start = (round % pageCount) * MAX_CARRIED_REQUEST_COUNT
+    return [...ownRequests, ...otherRequests.slice(start, start + MAX_CARRIED_REQUEST_COUNT)]
   }
 })
 

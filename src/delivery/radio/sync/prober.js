@@ -40,10 +40,13 @@ export function createProber({
   const directContactTimes = new Map()
   const contactProbeTimes = new Map()
   let isEnabled = false
+  let isIdle = false
+  let summaryCount = 0
 
   const getElapsedMs = (time = -Infinity) => Math.abs(clock.now() - time)
   const isNearby = ({ memberId }) => getElapsedMs(directContactTimes.get(memberId)) < NEARBY_DURATION_MS
-  const isUrgent = ({ isSos, createdAt }) => clock.now() - createdAt < (isSos ? MAX_SOS_PROBE_AGE_MS : MAX_PROBE_AGE_MS)
+  const isUrgent = ({ isSos, receivedAt }) =>
+    getElapsedMs(receivedAt) < (isSos ? MAX_SOS_PROBE_AGE_MS : MAX_PROBE_AGE_MS)
   const startTimer = (timer, delayRange) => isEnabled && timer.start(getRandomDelay(crypto, delayRange))
 
   function queueProbe(memberId, hopLimit, delayRange) {
@@ -63,11 +66,11 @@ export function createProber({
   async function sendSummary() {
     const { messages } = await loadState()
     queueSummary(0, NO_DELAY)
-    batcher.add(createReceiptRequestsItem(ownMemberId), NO_DELAY)
-    const isComplete = getMembers()
+    batcher.add(createReceiptRequestsItem(ownMemberId, summaryCount++), NO_DELAY)
+    isIdle = getMembers()
       .filter(({ source }) => source === 'app')
       .every((member) => findUnconfirmed(messages, member).length === 0)
-    startTimer(summaryTimer, isComplete ? IDLE_SUMMARY_INTERVAL : SUMMARY_INTERVAL)
+    startTimer(summaryTimer, isIdle ? IDLE_SUMMARY_INTERVAL : SUMMARY_INTERVAL)
   }
 
   return {
@@ -81,7 +84,9 @@ export function createProber({
       startTimer(probeTimer, NEARBY_PROBE_INTERVAL)
     },
 
-    handleNewMessage() {
+    handleMessagesChanged() {
+      if (isIdle) startTimer(summaryTimer, SUMMARY_INTERVAL)
+      isIdle = false
       if (!probeTimer.isRunning()) startTimer(probeTimer, NEARBY_PROBE_INTERVAL)
     },
 

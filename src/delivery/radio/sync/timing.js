@@ -23,7 +23,7 @@ export const PROBE_INTERVAL = createRange(90, 150)
 /** A member counts as in range for this long after a packet that no node relayed. */
 export const NEARBY_DURATION_MS = 2 * MINUTE_MS
 
-/** A member is probed for a message up to this age. Older ones wait for a packet from that member or a summary. */
+/** A member is probed for this long after a message was stored. Older ones wait for a packet from that member or a summary. */
 export const MAX_PROBE_AGE_MS = 45 * MINUTE_MS
 export const MAX_SOS_PROBE_AGE_MS = DAY_MS
 
@@ -44,3 +44,6 @@ export const RETRANSMISSION_COOLDOWN_MS = 12 * SECOND_MS
 
 /** Up to this many receipt requests are cheaper than a summary request and its long answer. */
 export const MAX_TARGETED_REQUEST_COUNT = 3
+
+/** The receipt requests for other authors' messages that one summary carries. */
+export const MAX_CARRIED_REQUEST_COUNT = 5

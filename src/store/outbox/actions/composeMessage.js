@@ -6,6 +6,7 @@ import { selectGroup } from '../../groups/groupsSlice'
 import { updateGroup } from '../../messages/actions/updateGroup'
 import {
   entryRemoved,
+  entryRestored,
   messageComposed,
   selectNextCounter,
   selectOutboxEntries,
@@ -33,26 +34,47 @@ export function storeOutboxEntries() {
 }
 
 /**
+ * Removes an entry that has no row, so that the user can send its text again. Returns false when the removal
+ * cannot be written: the entry is then still durable, and stays queued.
+ */
+function withdrawEntry(entry) {
+  return async (dispatch, getState, { flush }) => {
+    dispatch(entryRemoved(entry))
+    try {
+      await flush()
+      return true
+    } catch {
+      dispatch(entryRestored(entry))
+      return false
+    }
+  }
+}
+
+/**
  * Queues a message with the payload `fields`, and resolves with `{ id, counter }` once it is durable.
  * When it cannot be stored the promise rejects and nothing is sent, except that an SOS leaves anyway.
  */
 export function composeMessage(groupId, fields) {
-  return async (dispatch, getState, { platform }) => {
+  return async (dispatch, getState, { platform, flush }) => {
     const counter = selectNextCounter(getState(), groupId)
     const composedAt = platform.clock.now()
     const i = encodeRadioMessageId(selectGroup(getState(), groupId).memberId, counter)
     const payload = createPayload({ ...fields, i, t: toEpochSeconds(composedAt) })
-    const id = deriveMessageId(groupId, payload)
-    const kind = MESSAGE_KINDS[payload.k]
+    const entry = { groupId, id: deriveMessageId(groupId, payload), payload, composedAt }
+    const sosCounter = payload.x ?? null
 
-    dispatch(messageComposed({ groupId, id, counter, kind, sosCounter: payload.x ?? null, composedAt, payload }))
+    dispatch(messageComposed({ ...entry, counter, kind: MESSAGE_KINDS[payload.k], sosCounter }))
+    let isDurable = false
     try {
+      await flush()
+      isDurable = true
       await dispatch(storeOutboxEntries())
     } catch (error) {
-      if (payload.x === undefined) dispatch(entryRemoved({ id }))
-      else dispatch(unsavedSosComposed({ groupId, id, payload }))
+      if (sosCounter !== null) dispatch(unsavedSosComposed(entry))
+      else if (!isDurable) dispatch(entryRemoved(entry))
+      else if (!(await dispatch(withdrawEntry(entry)))) return { id: entry.id, counter }
       throw error
     }
-    return { id, counter }
+    return { id: entry.id, counter }
   }
 }
