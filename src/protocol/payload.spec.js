@@ -57,15 +57,18 @@ test('the text limit counts an emoji as one character', () => {
   expect(validateText('a'.repeat(MAX_TEXT_LENGTH + 1)).error).toBe('tooLong')
 })
 
-test('the largest SOS fits a radio packet', () => {
-  const position = { lat: -89.12345, lon: -179.12345, altitude: -99999, accuracy: 99999999, at: 0 }
-  const fields = getPositionFields(position, payload.t * 1000)
-
-  expect(isTooLongForRadio({ ...payload, b: 'x'.repeat(64), k: 's', x: 2 ** 32 - 1, ...fields })).toBe(false)
-})
-
-test.each(LANGUAGES)('every preset body in $name has at most 64 bytes', ({ code }) => {
+describe.each(LANGUAGES)('preset bodies in $name', ({ code }) => {
   const { quick, ...others } = createI18n(code).getResourceBundle(code, 'messages')
+  const bodies = Object.values({ ...quick, ...others })
 
-  expect(Math.max(...Object.values({ ...quick, ...others }).map(getUtf8Length))).toBeLessThanOrEqual(64)
+  test('have at most 64 bytes', () => {
+    expect(Math.max(...bodies.map(getUtf8Length))).toBeLessThanOrEqual(64)
+  })
+
+  test('fit a radio packet beside the largest position and session fields', () => {
+    const position = { lat: -89.12345, lon: -179.12345, altitude: -99999, accuracy: 99999999, at: 0 }
+    const fields = { ...payload, k: 's', x: 2 ** 32 - 1, ...getPositionFields(position, payload.t * 1000) }
+
+    expect(bodies.filter((b) => isTooLongForRadio({ ...fields, b }))).toEqual([])
+  })
 })

@@ -83,7 +83,7 @@ test("a receipt returns through a stranger's repeater", async () => {
 
 test('a member carries a message to another whom its author never hears', async () => {
   const { clock, mesh, phones, groupId } = await createGroupWorld([RADIO_ONLY, RADIO_ONLY, RADIO_ONLY])
-  const [anna, bruno, carla] = phones
+  const [anna, , carla] = phones
   mesh.setInRange(carla.tracker, false)
   await anna.dispatch(sendText(groupId, 'Carried'))
   await clock.advance(2 * HOUR_MS)
