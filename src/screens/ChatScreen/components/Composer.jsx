@@ -38,7 +38,7 @@ export function Composer({ groupId, onSent }) {
   const lineCount = isCompact ? MAX_COMPACT_LINE_COUNT : MAX_LINE_COUNT
   const maxInputHeight = lineCount * fonts.bodyLarge.lineHeight * fontScale + 2 * INPUT_PADDING
   // On a small screen, the chips would take the last lines that the keyboard leaves for messages.
-  const hasChips = !isCompact || !(isKeyboardVisible || text !== '')
+  const hasChips = !(isCompact && isKeyboardVisible)
 
   async function handleSendText() {
     const sentText = draft.get()

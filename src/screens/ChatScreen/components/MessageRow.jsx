@@ -27,7 +27,7 @@ export const MessageRow = memo(function MessageRow({ messageId, previousId, isFi
 
   const listedTime = getListedTime(message)
   return (
-    <Animated.View style={[styles.row, arrivalStyle]}>
+    <Animated.View testID="message-row" style={[styles.row, arrivalStyle]}>
       {(previousTime === null || !isSameDay(previousTime, listedTime)) && <DaySeparator time={listedTime} />}
       {isFirstUnread && <UnreadMarker />}
       <MessageBubble message={message} onShowDetails={onShowDetails} onRetry={onRetry} />
