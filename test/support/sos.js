@@ -5,8 +5,7 @@ import { selectSosAlert, startSos } from '../../src/store/sos'
 import { SECOND_MS } from '../../src/tools/durations'
 
 /** A world with one group. Each key of `phoneOptions` names a phone, and its value is passed to `addPhone`. */
-export async function createSosGroup(phoneOptions = { anna: {}, bruno: {} }) {
-  const world = createWorld()
+export async function createSosGroup(phoneOptions = { anna: {}, bruno: {} }, world = createWorld()) {
   const phones = {}
   for (const [key, options] of Object.entries(phoneOptions)) {
     phones[key] = await world.addPhone({ name: key[0].toUpperCase() + key.slice(1), ...options })
@@ -22,7 +21,7 @@ export async function createSosGroup(phoneOptions = { anna: {}, bruno: {} }) {
     getMemberId,
     /** Starts an SOS after taking a fix, as the SOS screen does, and lets the first alert arrive by internet. */
     async raiseSos(phone) {
-      await phone.dispatch(getFreshPosition())
+      await world.clock.runUntil(phone.dispatch(getFreshPosition()))
       await phone.dispatch(startSos(groupId))
       await world.clock.advance(SECOND_MS)
     },

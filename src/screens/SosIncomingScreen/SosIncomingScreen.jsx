@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectSosAlert } from '../../store/sos'
-import { EmptyState, Screen, useGroup } from '../../ui'
-import { CallEmergencyButton, SosHeader } from '../../ui/sos'
+import { EmptyState, useGroup } from '../../ui'
+import { CallEmergencyButton, SosScreenLayout } from '../../ui/sos'
 import { CancelledAlert } from './components/CancelledAlert'
 import { IncomingAlert } from './components/IncomingAlert'
 
@@ -17,7 +17,7 @@ export function SosIncomingScreen({ route }) {
   // The key resets the scroll position, so that a cancel or another member's SOS opens at its heading.
   const isActive = alert?.isCancelled === false
   return (
-    <Screen key={`${memberId}:${isActive}`} header={<SosHeader group={group} isActive={isActive} />}>
+    <SosScreenLayout key={`${memberId}:${isActive}`} group={group} isActive={isActive}>
       {isActive && <IncomingAlert alert={alert} />}
       {alert?.isCancelled && <CancelledAlert alert={alert} />}
       {!alert && (
@@ -30,6 +30,6 @@ export function SosIncomingScreen({ route }) {
           <CallEmergencyButton />
         </EmptyState>
       )}
-    </Screen>
+    </SosScreenLayout>
   )
 }

@@ -3,8 +3,8 @@ import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectSosSession } from '../../store/sos'
-import { Screen, useGroup } from '../../ui'
-import { SosHeader } from '../../ui/sos'
+import { useGroup } from '../../ui'
+import { SosScreenLayout } from '../../ui/sos'
 import { ActiveSos } from './components/ActiveSos'
 import { CancelledSos } from './components/CancelledSos'
 import { IdleSos } from './components/IdleSos'
@@ -20,10 +20,10 @@ export function SosScreen({ route }) {
   // The key resets the scroll position, so that each state opens at its heading.
   const stateName = session ? 'active' : lastSession ? 'cancelled' : 'idle'
   return (
-    <Screen key={stateName} header={<SosHeader group={group} isActive={stateName === 'active'} />}>
+    <SosScreenLayout key={stateName} group={group} isActive={stateName === 'active'}>
       {stateName === 'idle' && <IdleSos group={group} />}
       {stateName === 'active' && <ActiveSos session={session} />}
       {stateName === 'cancelled' && <CancelledSos session={lastSession} onRestart={() => setLastSession(null)} />}
-    </Screen>
+    </SosScreenLayout>
   )
 }

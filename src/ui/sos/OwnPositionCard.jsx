@@ -12,7 +12,7 @@ import { PositionFacts } from './PositionFacts'
 import { useOwnLocation } from './useOwnPosition'
 
 /** The position that an SOS from this phone carries, and the reason when it is not current. */
-export function OwnPositionCard({ title }) {
+export function OwnPositionCard({ title, isBrief = false }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { permission } = useOwnLocation({ isWatching: true })
@@ -29,7 +29,7 @@ export function OwnPositionCard({ title }) {
             <SectionHeading style={styles.title}>{isFresh ? title : t('sos:position.lastKnown')}</SectionHeading>
           </View>
           <Coordinates position={position} />
-          <PositionFacts position={position} />
+          <PositionFacts position={position} isBrief={isBrief && isFresh} />
         </View>
       )}
     </Card>
@@ -37,7 +37,7 @@ export function OwnPositionCard({ title }) {
 }
 
 const createStyles = ({ colors, spacing }) => ({
-  card: { gap: spacing(1.5) },
+  card: { gap: spacing(1.5), paddingVertical: spacing(1.5) },
   lastKnown: { paddingTop: spacing(1.5), borderTopWidth: 1, borderTopColor: colors.outlineVariant },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
   title: { flex: 1 }

@@ -2,14 +2,15 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Text, useFormat, useNow, useStyles } from '..'
+import { Strong, Text, useFormat, useIsCompact, useNow, useStyles } from '..'
 import { SECOND_MS } from '../../tools/durations'
 
-/** The altitude and accuracy of `position` where they are known, and its age. */
-export function PositionFacts({ position }) {
+/** The altitude and accuracy of `position` where they are known, and its age. `isBrief` omits the age. */
+export function PositionFacts({ position, isBrief = false }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const { formatAge, formatNumber } = useFormat()
+  const isInline = useIsCompact() || isBrief
   const now = useNow(SECOND_MS)
 
   const facts = [
@@ -21,13 +22,25 @@ export function PositionFacts({ position }) {
       label: t('sos:position.accuracy'),
       value: t('sos:position.accuracyMeters', { value: formatNumber(position.accuracy) })
     },
-    { label: t('sos:position.updated'), value: formatAge(position.at, now) }
+    !isBrief && { label: t('sos:position.updated'), value: formatAge(position.at, now) }
   ].filter(Boolean)
 
+  if (isInline) {
+    return (
+      <View style={styles.facts}>
+        {facts.map(({ label, value }) => (
+          <Text key={label}>
+            {label} <Strong>{value}</Strong>
+          </Text>
+        ))}
+      </View>
+    )
+  }
+
   return (
-    <View style={styles.facts}>
+    <View style={[styles.facts, styles.columns]}>
       {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
+        <View key={label} accessible style={styles.column}>
           <Text variant="bodySmall" color="onSurfaceVariant">
             {label}
           </Text>
@@ -40,15 +53,13 @@ export function PositionFacts({ position }) {
   )
 }
 
-const createStyles = ({ colors, fontScale, spacing }) => ({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing(1),
-    marginTop: spacing(1),
+const createStyles = ({ colors, spacing }) => ({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14 },
+  columns: {
+    marginTop: spacing(0.75),
     paddingTop: spacing(1),
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant
   },
-  fact: { minWidth: 94 * fontScale }
+  column: { minWidth: 88 }
 })

@@ -20,5 +20,5 @@ export function ReplyList({ alert }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  card: { gap: spacing(1) }
+  card: { gap: spacing(1), paddingVertical: spacing(1.5) }
 })

@@ -24,9 +24,13 @@ export function ReplyRow({ alert, reply }) {
       <View style={styles.texts}>
         <Text variant="titleMedium">{describeMessage(t, reply)}</Text>
         <Text variant="bodySmall" color="onSurfaceVariant">
-          <Strong>{reply.isOwn ? t('common:you') : senderName}</Strong>
-          {[null, formatTimeOrDay(reply.createdAt), ...(reply.isOwn ? [reachLabel] : [])].join(' · ')}
+          <Strong>{reply.isOwn ? t('common:you') : senderName}</Strong> · {formatTimeOrDay(reply.createdAt)}
         </Text>
+        {reply.isOwn && (
+          <Text variant="labelMedium" color={hasReachedAuthor ? 'primary' : 'onSurfaceVariant'}>
+            {reachLabel}
+          </Text>
+        )}
       </View>
       <Icon name={QUICK_MESSAGE_ICONS[reply.quickKey]} color="primary" />
     </View>

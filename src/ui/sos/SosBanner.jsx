@@ -9,7 +9,7 @@ import { selectIncomingSosAlerts, selectSosSession } from '../../store/sos'
 import { IncomingSosBannerRow } from './IncomingSosBannerRow'
 import { OwnSosBannerRow } from './OwnSosBannerRow'
 
-const MAX_HEIGHT_RATIO = 0.23
+const MAX_HEIGHT_RATIO = 0.27
 
 /** One row per active SOS, except the one that the current screen is about. */
 export function SosBanner() {
@@ -41,5 +41,11 @@ export function SosBanner() {
 }
 
 const createStyles = ({ colors }) => ({
-  banner: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.sos }
+  banner: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.backdrop,
+    backgroundColor: colors.sos
+  }
 })

@@ -10,8 +10,8 @@ export function SosBannerRow({ title, detail, onPress }) {
   const isCompact = useIsCompact()
 
   return (
-    <Touchable label={`${title}. ${detail}`} onPress={onPress} style={styles.row}>
-      <Icon name="alert-octagon" size={isCompact ? 24 : 32} color="onSos" />
+    <Touchable label={`${title}. ${detail}`} onPress={onPress} style={[styles.row, isCompact && styles.compactRow]}>
+      {!isCompact && <Icon name="alert-octagon" size={32} color="onSos" />}
       <View style={styles.texts}>
         <Text
           aria-live="assertive"
@@ -52,6 +52,7 @@ const createStyles = ({ colors, radii }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.backdrop
   },
+  compactRow: { gap: 4, paddingRight: 8, paddingVertical: 6 },
   texts: { flex: 1 },
   pill: {
     justifyContent: 'center',

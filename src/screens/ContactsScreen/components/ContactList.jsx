@@ -14,6 +14,7 @@ import {
   SettingsSection,
   useIsCompact
 } from '../../../ui'
+import { SmsPreview } from './SmsPreview'
 
 export function ContactList({ onAdd, onEdit }) {
   const { t } = useTranslation()
@@ -47,10 +48,11 @@ export function ContactList({ onAdd, onEdit }) {
             ))}
           </SettingsSection>
           {isFull && <InfoNote tone="muted">{t('sos:contacts.full')}</InfoNote>}
-          <InfoNote icon="message-text-outline">{t('sos:contacts.howItWorks')}</InfoNote>
-          <InfoNote icon="lock-outline">{t('sos:contacts.privacy')}</InfoNote>
         </>
       )}
+      <SmsPreview />
+      <InfoNote icon="message-text-outline">{t('sos:contacts.howItWorks')}</InfoNote>
+      <InfoNote icon="lock-outline">{t('sos:contacts.privacy')}</InfoNote>
     </Screen>
   )
 }

@@ -1,10 +1,12 @@
+import { View } from 'react-native'
+
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { QUICK_MESSAGE_ICONS } from '../../../protocol/quickMessages'
 import { sendQuickMessage } from '../../../store/outbox'
 import { openNavigation } from '../../../tools/externalLinks'
-import { Button, ButtonRow, usePlatform, useSingleFlight } from '../../../ui'
+import { Button, ButtonRow, usePlatform, useSingleFlight, useStyles } from '../../../ui'
 
 const SENT_VIBRATION_MS = [20]
 
@@ -13,6 +15,7 @@ export function AlertActions({ alert, name, position }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const platform = usePlatform()
+  const styles = useStyles(createStyles)
   const [navigate] = useSingleFlight(() => openNavigation(platform, position, name), {
     errorMessage: t('sos:errors.noNavigationApp')
   })
@@ -37,7 +40,7 @@ export function AlertActions({ alert, name, position }) {
   }
 
   return (
-    <>
+    <View style={styles.actions}>
       <ButtonRow>
         {position && (
           <Button
@@ -50,6 +53,10 @@ export function AlertActions({ alert, name, position }) {
         {renderReplyButton('on_my_way', 'filled')}
       </ButtonRow>
       {renderReplyButton('called_112', 'outlined')}
-    </>
+    </View>
   )
 }
+
+const createStyles = ({ spacing }) => ({
+  actions: { gap: spacing(1) }
+})

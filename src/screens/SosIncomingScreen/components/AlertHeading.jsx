@@ -6,7 +6,7 @@ import { SECOND_MS } from '../../../tools/durations'
 import { Icon, MemberAvatar, ROUTE_ICONS, Text, useFormat, useIsCompact, useNow, useStyles } from '../../../ui'
 import { SosHero } from '../../../ui/sos'
 
-const MAX_LARGE_TITLE_LENGTH = 28
+const MAX_LARGE_TITLE_LENGTH = 20
 
 /** Who sent the SOS, and by which `routes` and when its latest message came. */
 export function AlertHeading({ alert, name, title, routes, sentAt }) {
@@ -39,7 +39,7 @@ export function AlertHeading({ alert, name, title, routes, sentAt }) {
           {routes.map((route) => (
             <Icon key={route} name={ROUTE_ICONS[route]} size={18} color="onSos" />
           ))}
-          <Text color="onSos" style={styles.texts}>
+          <Text variant={isCompact ? 'bodySmall' : 'bodyMedium'} color="onSos" style={styles.texts}>
             {t(`sos:incoming.via.${via}`)} · {formatAge(sentAt, now)}
           </Text>
         </View>

@@ -18,7 +18,7 @@ const MARKER_ID = 'sos'
 const CARD_OVERLAP = 20
 
 /** The map, with the distance, bearing and coordinates of `position` on a card that overlaps it. */
-export function AlertPosition({ position, name, now, isBelowHeading }) {
+export function AlertPosition({ position, name, now, isOld, isBelowHeading }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
@@ -27,7 +27,7 @@ export function AlertPosition({ position, name, now, isBelowHeading }) {
   const markers = useMemo(() => [{ id: MARKER_ID, kind: 'sos', position, name }], [name, position])
 
   return (
-    <View style={[styles.section, isBelowHeading && styles.joinedSection]}>
+    <View style={isBelowHeading && styles.joinedSection}>
       <TrailMap
         markers={markers}
         ownPosition={relativePosition?.origin ?? null}
@@ -58,7 +58,7 @@ export function AlertPosition({ position, name, now, isBelowHeading }) {
         <Divider />
         <View>
           <Coordinates position={position} />
-          <PositionFacts position={position} />
+          <PositionFacts position={position} isBrief={!isOld} />
         </View>
       </Card>
     </View>
@@ -66,9 +66,8 @@ export function AlertPosition({ position, name, now, isBelowHeading }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  section: { flexGrow: 1 },
-  joinedSection: { marginTop: -spacing(2) },
-  map: { flexGrow: 1, minHeight: 200, marginHorizontal: -16 },
+  joinedSection: { marginTop: -spacing(1.5) },
+  map: { height: 240, marginHorizontal: -16 },
   card: { gap: spacing(1), marginTop: -CARD_OVERLAP, paddingVertical: spacing(1.5) },
   direction: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1 }

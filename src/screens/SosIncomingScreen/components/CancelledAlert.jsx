@@ -21,7 +21,7 @@ export function CancelledAlert({ alert }) {
       />
       <EmptyState
         icon="check-circle-outline"
-        title={t('sos:cancelled.heading')}
+        title={t('sos:incoming.cancelledTitle')}
         message={t('sos:incoming.cancelledNote')}
       />
       <Button

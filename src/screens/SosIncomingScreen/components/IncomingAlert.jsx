@@ -1,18 +1,9 @@
-import { View } from 'react-native'
-
 import { useTranslation } from 'react-i18next'
 
 import { isSosSilent } from '../../../store/sos'
 import { SECOND_MS } from '../../../tools/durations'
-import { InfoNote, useFormat, useNow, useStyles } from '../../../ui'
-import {
-  CallEmergencyButton,
-  ChecklistLink,
-  EmergencyReminder,
-  ReplyList,
-  useAlertPosition,
-  useMemberName
-} from '../../../ui/sos'
+import { InfoNote, useFormat, useNow } from '../../../ui'
+import { ChecklistLink, ReplyList, useAlertPosition, useMemberName } from '../../../ui/sos'
 import { AlertActions } from './AlertActions'
 import { AlertHeading } from './AlertHeading'
 import { AlertPosition } from './AlertPosition'
@@ -20,7 +11,7 @@ import { SilenceNote } from './SilenceNote'
 
 export function IncomingAlert({ alert }) {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
+
   const { formatAge } = useFormat()
   const now = useNow(5 * SECOND_MS)
   const name = useMemberName(alert.groupId, alert.memberId)
@@ -47,23 +38,15 @@ export function IncomingAlert({ alert }) {
         </InfoNote>
       )}
       {position ? (
-        <AlertPosition position={position} name={name} now={now} isBelowHeading={!isSilent && !isOld} />
+        <AlertPosition position={position} name={name} now={now} isOld={isOld} isBelowHeading={!isSilent && !isOld} />
       ) : (
         <InfoNote tone="muted" icon="map-marker-question-outline" title={t('sos:incoming.noPositionTitle')}>
           {t('sos:incoming.noPositionDetail', { name })}
         </InfoNote>
       )}
-      <View style={styles.actions}>
-        <EmergencyReminder />
-        <CallEmergencyButton />
-        <AlertActions alert={alert} name={name} position={position} />
-      </View>
+      <AlertActions alert={alert} name={name} position={position} />
       <ReplyList alert={alert} />
       <ChecklistLink groupId={alert.groupId} memberId={alert.memberId} />
     </>
   )
 }
-
-const createStyles = ({ spacing }) => ({
-  actions: { gap: spacing(1) }
-})

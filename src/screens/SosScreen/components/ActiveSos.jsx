@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectGroupConnectivity, selectRadioWaitReason } from '../../../store/connectivity'
+import { selectChatSummary } from '../../../store/messages'
 import { selectOwnSosAlert } from '../../../store/sos'
 import { InfoNote, useStyles } from '../../../ui'
-import { CallEmergencyButton, ChecklistLink, EmergencyReminder, OwnPositionCard, ReplyList } from '../../../ui/sos'
+import { ChecklistLink, OwnPositionCard, ReplyList } from '../../../ui/sos'
 import { ActiveSosStatus } from './ActiveSosStatus'
 import { CancelSosButton } from './CancelSosButton'
 import { ReachCard } from './ReachCard'
 import { TextContactsButton } from './TextContactsButton'
+import { UnreadMessagesLink } from './UnreadMessagesLink'
 
 export function ActiveSos({ session }) {
   const { t } = useTranslation()
@@ -18,6 +20,8 @@ export function ActiveSos({ session }) {
   const alert = useSelector((state) => selectOwnSosAlert(state, session))
   const connectivity = useSelector((state) => selectGroupConnectivity(state, session.groupId))
   const isRadioPaused = useSelector(selectRadioWaitReason) === 'dutyCycle'
+  const { lastMessage, unreadCount } = useSelector((state) => selectChatSummary(state, session.groupId))
+  const hasUnreadMessage = unreadCount > 0 && !lastMessage.isOwn
 
   return (
     <>
@@ -34,10 +38,9 @@ export function ActiveSos({ session }) {
       )}
       {alert && <ReachCard message={alert.message} />}
       {alert && <ReplyList alert={alert} />}
-      <OwnPositionCard title={t('sos:position.own')} />
+      {hasUnreadMessage && <UnreadMessagesLink groupId={session.groupId} />}
+      <OwnPositionCard title={t('sos:position.own')} isBrief />
       <View style={styles.actions}>
-        <EmergencyReminder />
-        <CallEmergencyButton />
         <TextContactsButton />
         <CancelSosButton />
       </View>
@@ -47,5 +50,5 @@ export function ActiveSos({ session }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing(1) }
+  actions: { gap: spacing(1) }
 })

@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectGroupConnectivity } from '../../../store/connectivity'
 import { selectMembers } from '../../../store/members'
 import { startSos } from '../../../store/sos'
-import { Card, Divider, InfoNote, Strong, Text, useIsCompact, useSingleFlight, useStyles } from '../../../ui'
+import { Card, InfoNote, Strong, Text, useIsCompact, useSingleFlight, useStyles } from '../../../ui'
 import { CallEmergencyButton, ChecklistLink, OwnPositionCard } from '../../../ui/sos'
 import { SosHoldButton } from './SosHoldButton'
 
@@ -54,16 +54,16 @@ export function IdleSos({ group }) {
         </InfoNote>
       )}
       {isCompact && positionCard}
-      <Divider />
+
+      <ChecklistLink />
       <Text color="onSurfaceVariant" align="center">
         {t('sos:emergency.disclaimer')}
       </Text>
-      <ChecklistLink />
     </>
   )
 }
 
 const createStyles = ({ spacing }) => ({
-  callCard: { gap: spacing(1.5) },
-  sendArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing(1.5) }
+  callCard: { gap: spacing(1), paddingTop: spacing(1.5), paddingHorizontal: 14, paddingBottom: 14 },
+  sendArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing(1) }
 })

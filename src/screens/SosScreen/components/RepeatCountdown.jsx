@@ -9,6 +9,7 @@ import { Text, useIsCompact, useNow } from '../../../ui'
 import { ProgressRing } from './ProgressRing'
 
 const RING_SIZE = 112
+const TIME_STYLE = { fontSize: 28, lineHeight: 32 }
 
 const formatCountdown = (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 
@@ -25,7 +26,7 @@ export function RepeatCountdown({ session }) {
   return (
     <View accessible role="timer" aria-label={label}>
       <ProgressRing size={RING_SIZE} progress={progress} color="onSos">
-        <Text variant="displaySmall" color="onSos" maxFontSizeMultiplier={1} style={{ fontSize: 28, lineHeight: 32 }}>
+        <Text variant="displaySmall" color="onSos" maxFontSizeMultiplier={1} style={TIME_STYLE}>
           {time}
         </Text>
         <Text variant="labelSmall" color="onSos" maxFontSizeMultiplier={1}>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler'
+import { GestureDetector, useLongPressGesture, useSimultaneousGestures } from 'react-native-gesture-handler'
 import Animated, {
   Easing,
   ReduceMotion,
@@ -17,6 +17,7 @@ import { ConfirmDialog, Text, usePlatform, useStyles } from '../../../ui'
 import { ProgressRing } from './ProgressRing'
 
 const HOLD_DURATION_MS = 3 * SECOND_MS
+const CAPTURE_DURATION_MS = 200
 const RESET_DURATION_MS = 150
 const TICK_TIMES_MS = [0, SECOND_MS, 2 * SECOND_MS]
 const TICK_VIBRATION_MS = [20]
@@ -56,13 +57,22 @@ export function SosHoldButton({ groupName, onSend }) {
   const holdGesture = useLongPressGesture({
     testID: 'sos-hold',
     minDuration: HOLD_DURATION_MS,
-    // A cold or shaking thumb may wander over the whole disc.
+    // A cold or shaking thumb may wander over the whole disc, and a new fix can move the disc.
     maxDistance: DISC_SIZE,
+    shouldCancelWhenOutside: false,
     runOnJS: true,
     onBegin: () => setIsHeld(true),
     onActivate: handleSend,
     onFinalize: () => setIsHeld(false)
   })
+
+  // Takes the touch early, or the scroll view would cancel the hold at the thumb's first slip.
+  const captureGesture = useLongPressGesture({
+    minDuration: CAPTURE_DURATION_MS,
+    maxDistance: DISC_SIZE,
+    shouldCancelWhenOutside: false
+  })
+  const gesture = useSimultaneousGestures(captureGesture, holdGesture)
 
   const discStyle = useAnimatedStyle(() => ({
     transform: [{ scale: isMotionReduced ? 1 : 1 - (1 - HELD_DISC_SCALE) * progress.get() }]
@@ -70,7 +80,7 @@ export function SosHoldButton({ groupName, onSend }) {
 
   return (
     <>
-      <GestureDetector gesture={holdGesture}>
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="button"
@@ -84,7 +94,7 @@ export function SosHoldButton({ groupName, onSend }) {
               <Text variant="displayLarge" color="onSos" maxFontSizeMultiplier={1}>
                 {t('sos:title')}
               </Text>
-              <Text face="medium" color="onSos" align="center" maxFontSizeMultiplier={1.1}>
+              <Text face="medium" color="onSos" align="center" maxFontSizeMultiplier={1}>
                 {isHeld ? t('sos:hold.keepHolding') : t('sos:hold.label')}
               </Text>
             </Animated.View>
