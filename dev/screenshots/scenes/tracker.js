@@ -154,8 +154,10 @@ defineScenes({
     const { world, t, show, press, capture } = tools
     const { phone } = await addHiker(tools, { tracker: true })
     await world.createGroup(LONG_GROUP_NAME, [phone])
-    for (const name of ['Lena', 'Marco', 'Rifugio Averau']) world.mesh.addStranger({ name })
-    await world.clock.advance(2 * MINUTE_MS)
+    for (const name of ['Lena', 'Marco', 'Rifugio Averau']) {
+      world.mesh.addStranger({ name })
+      await world.clock.advance(2 * MINUTE_MS)
+    }
     await show(phone, 'Tracker')
     await captureWholePage(tools)
     await capture('bottom')

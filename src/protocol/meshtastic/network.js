@@ -4,15 +4,17 @@ import { DEFAULT_REGION } from './regions'
 const hasNetwork = (holder) => Boolean(holder?.region && holder.preset)
 
 /**
- * The first member whose tracker cannot hear `tracker`, as `{ member, region, preset }`, or null. Until a member has
- * reported a tracker, the settings in the group's invite are compared instead, and `member` is null.
+ * The first member whose tracker cannot hear `tracker`, as `{ member, setting: 'region' | 'preset', value }`, or null.
+ * Until a member has reported a tracker, the settings in the group's invite are compared, and `member` is null.
  */
 export function findNetworkMismatch(tracker, group, members) {
   if (!hasNetwork(tracker)) return null
-  const reports = members.filter(hasNetwork).map((member) => ({ member, region: member.region, preset: member.preset }))
-  if (reports.length === 0 && hasNetwork(group))
-    reports.push({ member: null, region: group.region, preset: group.preset })
-  return reports.find(({ region, preset }) => region !== tracker.region || preset !== tracker.preset) ?? null
+  const holders = (members.some(hasNetwork) ? members : [group]).filter(hasNetwork)
+  for (const holder of holders) {
+    const setting = ['region', 'preset'].find((name) => holder[name] !== tracker[name])
+    if (setting) return { member: holder === group ? null : holder, setting, value: holder[setting] }
+  }
+  return null
 }
 
 /** The region and preset that a newcomer's tracker needs. */

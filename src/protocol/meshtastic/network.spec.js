@@ -4,12 +4,20 @@ const LONG_FAST = { region: 'EU_868', preset: 'LONG_FAST' }
 const MEDIUM_FAST = { region: 'EU_868', preset: 'MEDIUM_FAST' }
 const NO_NETWORK = { region: null, preset: null }
 
-test.each([MEDIUM_FAST, { region: 'US', preset: 'LONG_FAST' }])('a member on %o is a mismatch', (member) => {
-  expect(findNetworkMismatch(LONG_FAST, NO_NETWORK, [LONG_FAST, member])).toEqual({ member, ...member })
+test.each([
+  ['preset', 'MEDIUM_FAST'],
+  ['region', 'US']
+])('a member with another %s is a mismatch', (setting, value) => {
+  const member = { ...LONG_FAST, [setting]: value }
+  expect(findNetworkMismatch(LONG_FAST, NO_NETWORK, [LONG_FAST, member])).toEqual({ member, setting, value })
 })
 
 test('the invite is compared while no member has reported a tracker', () => {
-  expect(findNetworkMismatch(LONG_FAST, MEDIUM_FAST, [NO_NETWORK])).toEqual({ member: null, ...MEDIUM_FAST })
+  expect(findNetworkMismatch(LONG_FAST, MEDIUM_FAST, [NO_NETWORK])).toEqual({
+    member: null,
+    setting: 'preset',
+    value: 'MEDIUM_FAST'
+  })
 })
 
 test('a matching member outweighs an outdated invite', () => {

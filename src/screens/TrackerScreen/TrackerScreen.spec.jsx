@@ -69,7 +69,7 @@ test('a member on another preset is named', async () => {
 
   await world.show(phone, 'Tracker')
 
-  expect(screen.getByText(/^Marco uses .*MediumFast and cannot hear your tracker/)).toBeOnTheScreen()
+  expect(screen.getByText('Marco uses MediumFast and cannot hear your tracker.')).toBeOnTheScreen()
 })
 
 test('unpairing needs a confirmation and closes the screen', async () => {

@@ -10,8 +10,8 @@ import { validateDisplayName } from '../../protocol/names'
 import { selectGroups } from '../../store/groups'
 import { selectProfile } from '../../store/profile'
 import { selectSetupStep, selectTracker, setUpTracker } from '../../store/tracker'
-import { AppHeader, Button, EmptyState, Screen, useSingleFlight } from '../../ui'
-import { LockedTrackerNote } from '../../ui/tracker'
+import { AppHeader, Button, useSingleFlight } from '../../ui'
+import { IllustratedScreen, LockedTrackerNote } from '../../ui/tracker'
 import { FailurePage } from './components/FailurePage'
 import { ProgressPage } from './components/ProgressPage'
 import { QuestionsPage } from './components/QuestionsPage'
@@ -63,11 +63,13 @@ export function TrackerSetupScreen({ navigation }) {
   if (run || runningStep) return <ProgressPage header={header} step={runningStep ?? SETUP_STEPS[0]} />
   if (tracker.isManaged || tracker.isLicensed) {
     return (
-      <Screen header={header} footer={<Button label={t('common:actions.close')} onPress={close} />}>
-        <EmptyState icon="radio-handheld" tone="radio" title={t('tracker:setup.unavailable')}>
-          <LockedTrackerNote tracker={tracker} />
-        </EmptyState>
-      </Screen>
+      <IllustratedScreen
+        header={header}
+        title={t('tracker:setup.unavailable')}
+        actions={<Button label={t('common:actions.close')} onPress={close} />}
+      >
+        <LockedTrackerNote tracker={tracker} />
+      </IllustratedScreen>
     )
   }
   return (

@@ -8,7 +8,7 @@ export function PageIntro({ overline, title, message, variant = 'headlineSmall' 
 
   return (
     <View style={styles.intro}>
-      {overline && (
+      {overline && !isCompact && (
         <Text variant="labelMedium" color="onSurfaceVariant">
           {overline}
         </Text>
@@ -16,7 +16,7 @@ export function PageIntro({ overline, title, message, variant = 'headlineSmall' 
       <Text role="heading" variant={isCompact ? 'titleLarge' : variant} face="slabBold">
         {title}
       </Text>
-      <Text color="onSurfaceVariant">{message}</Text>
+      {message && <Text color="onSurfaceVariant">{message}</Text>}
     </View>
   )
 }

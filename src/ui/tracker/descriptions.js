@@ -29,8 +29,8 @@ export const describePreset = (t, presetName) =>
 export const describeChannel = (t, channel) =>
   channel.groupName ?? (channel.name || t(channel.isPublic ? 'tracker:channels.public' : 'tracker:channels.unnamed'))
 
-export function describeMismatch(t, { member, region, preset }) {
-  const network = `${describeRegion(t, region)} · ${describePreset(t, preset)}`
+export function describeMismatch(t, { member, setting, value }) {
+  const network = setting === 'region' ? describeRegion(t, value) : describePreset(t, value)
   return member
     ? t('tracker:mismatch.member', { name: getMemberName(t, member), network })
     : t('tracker:mismatch.invite', { network })

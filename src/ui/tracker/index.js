@@ -1,5 +1,6 @@
 export { ChannelsSection } from './ChannelsSection'
 export { describeChannel, describeError, describeMismatch, describePreset, describeRegion } from './descriptions'
+export { IllustratedScreen } from './IllustratedScreen'
 export { LockedTrackerNote } from './LockedTrackerNote'
 export { NetworkSection } from './NetworkSection'
 export { PageIntro } from './PageIntro'

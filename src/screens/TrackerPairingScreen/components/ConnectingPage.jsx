@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next'
 
-import { Button, Card, ListRow, SettingsSection, Spinner, useBackHandler } from '../../../ui'
-import { PairingLayout } from './PairingLayout'
+import { AppHeader, Button, Card, ListRow, SettingsSection, Spinner, useBackHandler, useIsCompact } from '../../../ui'
+import { IllustratedScreen } from '../../../ui/tracker'
 
 export function ConnectingPage({ name, onCancel }) {
   const { t } = useTranslation()
+  const isCompact = useIsCompact()
   useBackHandler(true, onCancel)
 
   return (
-    <PairingLayout
+    <IllustratedScreen
+      header={<AppHeader title={t('tracker:pairing.title')} onBack={onCancel} />}
       title={t('tracker:pairing.connecting.title')}
-      message={t('tracker:pairing.connecting.message')}
-      onBack={onCancel}
-      footer={<Button label={t('common:actions.cancel')} variant="outlined" onPress={onCancel} />}
+      message={!isCompact && t('tracker:pairing.connecting.message')}
+      actions={<Button label={t('common:actions.cancel')} variant="outlined" onPress={onCancel} />}
     >
       <Card tone="selected" padded={false}>
         <ListRow aria-live="polite" leading={<Spinner />} title={name} description={t('tracker:status.connecting')} />
@@ -29,6 +30,6 @@ export function ConnectingPage({ name, onCancel }) {
           description={t('tracker:pairing.pin.withoutScreenDetail')}
         />
       </SettingsSection>
-    </PairingLayout>
+    </IllustratedScreen>
   )
 }

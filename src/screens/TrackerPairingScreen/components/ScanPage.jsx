@@ -1,14 +1,11 @@
-import { View } from 'react-native'
-
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { Button, InfoNote, usePermission, useStyles } from '../../../ui'
-import { describeError } from '../../../ui/tracker'
+import { AppHeader, Button, InfoNote, usePermission } from '../../../ui'
+import { describeError, IllustratedScreen } from '../../../ui/tracker'
 import { useTrackerScan } from '../useTrackerScan'
 import { BluetoothProblemPage } from './BluetoothProblemPage'
 import { DeviceList } from './DeviceList'
-import { PairingLayout } from './PairingLayout'
 
 const PERMISSION_PROBLEMS = { denied: 'needsPermission', blocked: 'unauthorized', unavailable: 'unsupported' }
 const BLUETOOTH_PROBLEMS = { off: 'bluetoothOff', unauthorized: 'unauthorized', unsupported: 'unsupported' }
@@ -17,7 +14,6 @@ const SCAN_PROBLEMS = { locationOff: 'locationOff', unauthorized: 'unauthorized'
 export function ScanPage({ failedAttempt, onSelect }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const styles = useStyles(createStyles)
   const permission = usePermission('bluetooth')
   const { bluetoothState, devices, isFinished, error, restartScan } = useTrackerScan(permission.status === 'granted')
 
@@ -26,19 +22,28 @@ export function ScanPage({ failedAttempt, onSelect }) {
   if (problem) return <BluetoothProblemPage problem={problem} permission={permission} onRetry={restartScan} />
 
   const hasFoundNothing = isFinished && devices.length === 0
-  const searchButton = (
-    <Button
-      label={t('tracker:pairing.searchAgain')}
-      icon="refresh"
-      variant={hasFoundNothing ? 'filled' : 'outlined'}
-      onPress={restartScan}
-    />
+  const actions = (
+    <>
+      {isFinished && (
+        <Button
+          label={t('tracker:pairing.searchAgain')}
+          icon="refresh"
+          variant={hasFoundNothing ? 'filled' : 'outlined'}
+          onPress={restartScan}
+        />
+      )}
+      <Button label={t('tracker:pairing.skip')} variant="text" size="medium" onPress={() => navigation.goBack()} />
+    </>
   )
 
   return (
-    <PairingLayout
+    <IllustratedScreen
+      header={<AppHeader title={t('tracker:pairing.title')} />}
+      actions={actions}
       title={t(hasFoundNothing ? 'tracker:pairing.nothingFound.title' : 'tracker:pairing.heading')}
-      message={t(hasFoundNothing ? 'tracker:pairing.nothingFound.message' : 'tracker:pairing.message')}
+      message={
+        !failedAttempt && t(hasFoundNothing ? 'tracker:pairing.nothingFound.message' : 'tracker:pairing.message')
+      }
     >
       {failedAttempt && (
         <InfoNote
@@ -57,14 +62,6 @@ export function ScanPage({ failedAttempt, onSelect }) {
         <DeviceList devices={devices} isScanning={!isFinished} onSelect={onSelect} />
       )}
       {devices.length > 0 && !failedAttempt && <InfoNote>{t('tracker:pairing.hint')}</InfoNote>}
-      <View style={styles.actions}>
-        {isFinished && searchButton}
-        <Button label={t('tracker:pairing.skip')} variant="text" size="medium" onPress={() => navigation.goBack()} />
-      </View>
-    </PairingLayout>
+    </IllustratedScreen>
   )
 }
-
-const createStyles = ({ spacing }) => ({
-  actions: { gap: spacing(1), marginTop: 'auto' }
-})

@@ -23,11 +23,16 @@ export function GroupRow({ group, onAdd }) {
   const canAdd = isConnected && ADDABLE_STATES.includes(channelState)
 
   const stateText = t(`tracker:channelStates.${channelState}`)
-  const mismatchText = mismatch && `${describeMismatch(t, mismatch)} ${t('tracker:mismatch.advice')}`
+  const mismatchText = mismatch && describeMismatch(t, mismatch)
   const description = (
     <>
       {!(mismatch && channelState === 'ready') && <Text color="onSurfaceVariant">{stateText}</Text>}
-      {mismatch && <Text color="radio">{mismatchText}</Text>}
+      {mismatch && (
+        <Text face="medium" color="radio">
+          {mismatchText}
+        </Text>
+      )}
+      {mismatch && <Text color="onSurfaceVariant">{t('tracker:mismatch.advice')}</Text>}
     </>
   )
 

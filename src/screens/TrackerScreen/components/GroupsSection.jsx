@@ -4,20 +4,19 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectGroups } from '../../../store/groups'
-import { ListRow, SettingsSection } from '../../../ui'
+import { ListRow, SettingsSection, useIsCompact } from '../../../ui'
 import { AddChannelDialog } from './AddChannelDialog'
 import { GroupRow } from './GroupRow'
 
-const AVATAR_DIVIDER_INSET = 72
-
 export function GroupsSection() {
   const { t } = useTranslation()
+  const isCompact = useIsCompact()
   const groups = useSelector(selectGroups)
   const [groupToAdd, setGroupToAdd] = useState(null)
 
   return (
     <>
-      <SettingsSection title={t('tracker:groups.title')} dividerInset={AVATAR_DIVIDER_INSET}>
+      <SettingsSection title={t('tracker:groups.title')} dividerInset={isCompact ? 16 : 72}>
         {groups.length === 0 && (
           <ListRow
             icon="account-group-outline"

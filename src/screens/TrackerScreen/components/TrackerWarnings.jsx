@@ -8,6 +8,12 @@ import { InfoNote } from '../../../ui'
 
 const LOW_BATTERY_PERCENT = 20
 
+function describePublicPosition(t, { isManaged, isMapReportingEnabled }) {
+  if (isMapReportingEnabled) return t('tracker:notes.publicPosition.map')
+  const message = t('tracker:notes.publicPosition.message')
+  return isManaged ? message : `${message} ${t('tracker:notes.publicPosition.advice')}`
+}
+
 export function TrackerWarnings({ tracker, canSetUp }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -44,9 +50,7 @@ export function TrackerWarnings({ tracker, canSetUp }) {
       )}
       {isPositionPublic && (
         <InfoNote tone="radio" icon="eye-outline" title={t('tracker:notes.publicPosition.title')}>
-          {t(
-            tracker.isMapReportingEnabled ? 'tracker:notes.publicPosition.map' : 'tracker:notes.publicPosition.message'
-          )}
+          {describePublicPosition(t, tracker)}
         </InfoNote>
       )}
       {leftChannel && (

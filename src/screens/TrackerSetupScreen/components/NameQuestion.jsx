@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { getOwnerNames } from '../../../protocol/meshtastic/setup'
-import { MAX_DISPLAY_NAME_LENGTH, validateDisplayName } from '../../../protocol/names'
+import { validateDisplayName } from '../../../protocol/names'
 import { selectSetupPositionGroup } from '../../../store/tracker'
-import { InfoNote, TextField } from '../../../ui'
+import { DisplayNameField, InfoNote } from '../../../ui'
 
 export function NameQuestion({ name, onChange }) {
   const { t } = useTranslation()
@@ -13,17 +13,12 @@ export function NameQuestion({ name, onChange }) {
 
   return (
     <>
-      <TextField
+      <DisplayNameField
         label={t('tracker:setup.nameLabel')}
-        icon="account-outline"
         value={name}
         onChangeText={onChange}
-        maxCharacterCount={MAX_DISPLAY_NAME_LENGTH}
-        error={error && t(`tracker:nameErrors.${error}`, { max: MAX_DISPLAY_NAME_LENGTH })}
-        hint={!error && t('tracker:setup.namePreview', getOwnerNames(value))}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
+        error={error}
+        hint={error ? undefined : t('tracker:setup.namePreview', getOwnerNames(value))}
       />
       <InfoNote icon="lock-outline">
         {positionGroup

@@ -27,7 +27,9 @@ export function OptionCard({ picture, title, description, isSelected, onPress })
           </Text>
           {indicator}
         </View>
-        <Text color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>{description}</Text>
+        <Text variant={isCompact ? 'bodySmall' : 'bodyMedium'} color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+          {description}
+        </Text>
       </View>
     </Card>
   )

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { SETUP_STEPS } from '../../../protocol/meshtastic/setup'
-import { Icon, ListRow, Screen, SegmentedProgress, SettingsSection, Spinner } from '../../../ui'
-import { PageIntro } from '../../../ui/tracker'
+import { Icon, ListRow, SegmentedProgress, SettingsSection, Spinner, useIsCompact } from '../../../ui'
+import { IllustratedScreen } from '../../../ui/tracker'
 
 function getStepIndicator(index, currentIndex) {
   if (index === currentIndex) return <Spinner size={24} />
@@ -15,16 +15,16 @@ function getStepIndicator(index, currentIndex) {
 
 export function ProgressPage({ header, step }) {
   const { t } = useTranslation()
+  const isCompact = useIsCompact()
   const currentIndex = SETUP_STEPS.indexOf(step)
 
   return (
-    <Screen header={header}>
+    <IllustratedScreen
+      header={header}
+      title={t('tracker:setup.running.title')}
+      message={t('tracker:setup.running.message')}
+    >
       <SegmentedProgress count={currentIndex + 1} total={SETUP_STEPS.length} label={t(`tracker:setupSteps.${step}`)} />
-      <PageIntro
-        variant="headlineMedium"
-        title={t('tracker:setup.running.title')}
-        message={t('tracker:setup.running.message')}
-      />
       <SettingsSection>
         {SETUP_STEPS.map((name, index) => (
           <ListRow
@@ -32,10 +32,10 @@ export function ProgressPage({ header, step }) {
             aria-busy={index === currentIndex}
             leading={getStepIndicator(index, currentIndex)}
             title={t(`tracker:setupSteps.${name}`)}
-            description={t(`tracker:setupStepDetails.${name}`)}
+            description={!isCompact && t(`tracker:setupStepDetails.${name}`)}
           />
         ))}
       </SettingsSection>
-    </Screen>
+    </IllustratedScreen>
   )
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { View } from 'react-native'
 
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +7,7 @@ import { useSelector } from 'react-redux'
 
 import { validateDisplayName } from '../../../protocol/names'
 import { selectIsTrackerConnected } from '../../../store/tracker'
-import { AppHeader, Button, ButtonRow, Screen, SegmentedProgress, useBackHandler, useIsCompact } from '../../../ui'
+import { AppHeader, Button, Screen, SegmentedProgress, useBackHandler, useIsCompact, useStyles } from '../../../ui'
 import { describeRegion, PageIntro } from '../../../ui/tracker'
 import { AnswerRow } from './AnswerRow'
 import { ConnectionNote } from './ConnectionNote'
@@ -19,6 +20,7 @@ const QUESTIONS = ['region', 'style', 'name']
 export function QuestionsPage({ headerProps, answers, onChange, onSubmit }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
   const isConnected = useSelector(selectIsTrackerConnected)
   const [index, setIndex] = useState(0)
@@ -31,14 +33,16 @@ export function QuestionsPage({ headerProps, answers, onChange, onSubmit }) {
 
   const progressLabel = t('tracker:setup.step', { number: index + 1, total: QUESTIONS.length })
   const footer = (
-    <ButtonRow>
-      {index > 0 && !isCompact && <Button label={t('common:actions.back')} variant="outlined" onPress={goBack} />}
-      {isLast ? (
-        <Button label={t('tracker:setup.start')} disabled={!canSubmit} onPress={onSubmit} />
-      ) : (
-        <Button label={t('common:actions.next')} onPress={() => setIndex(index + 1)} />
+    <View style={styles.buttons}>
+      {index > 0 && !isCompact && (
+        <Button label={t('common:actions.back')} variant="outlined" onPress={goBack} style={styles.backButton} />
       )}
-    </ButtonRow>
+      {isLast ? (
+        <Button label={t('tracker:setup.start')} disabled={!canSubmit} onPress={onSubmit} style={styles.mainButton} />
+      ) : (
+        <Button label={t('common:actions.next')} onPress={() => setIndex(index + 1)} style={styles.mainButton} />
+      )}
+    </View>
   )
 
   // The key resets the scroll position for each question.
@@ -72,3 +76,9 @@ export function QuestionsPage({ headerProps, answers, onChange, onSubmit }) {
     </Screen>
   )
 }
+
+const createStyles = ({ spacing }) => ({
+  buttons: { flexDirection: 'row', gap: spacing(1) },
+  backButton: { minWidth: 112 },
+  mainButton: { flex: 1 }
+})

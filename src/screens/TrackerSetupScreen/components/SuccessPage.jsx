@@ -20,9 +20,9 @@ export function SuccessPage({ header, tracker, onDone }) {
 
   return (
     <Screen header={header} padded={false} footer={<Button label={t('common:actions.done')} onPress={onDone} />}>
-      <HeroCard>
+      <HeroCard isWide>
         <IconTile icon="check-bold" size={64} style={styles.icon} />
-        <View aria-live="polite">
+        <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="headlineSmall" align="center">
             {t('tracker:setup.succeeded.title')}
           </Text>
@@ -58,5 +58,6 @@ export function SuccessPage({ header, tracker, onDone }) {
 
 const createStyles = ({ spacing }) => ({
   icon: { alignSelf: 'center' },
+  texts: { gap: spacing(0.5) },
   body: { gap: spacing(2), paddingHorizontal: 16 }
 })
