@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AndroidCategory,
   AndroidImportance,
   AndroidStyle,
@@ -97,7 +98,9 @@ export function createNotifications() {
     setChannelNames,
     show: async (notification) => void (await notifee.displayNotification(toNotifeeNotification(notification))),
     async schedule(notification, at) {
-      const trigger = { type: TriggerType.TIMESTAMP, timestamp: at }
+      // Android's default, WorkManager, does not run in Doze. An inexact alarm does, and needs no permission.
+      const alarmManager = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE }
+      const trigger = { type: TriggerType.TIMESTAMP, timestamp: at, alarmManager }
       await notifee.createTriggerNotification(toNotifeeNotification(notification), trigger)
     },
     cancel: (id) => notifee.cancelNotification(id),

@@ -12,8 +12,8 @@ import { SummaryCard } from './components/SummaryCard'
 import { TestAlarmRow } from './components/TestAlarmRow'
 
 const SECTION_CHECKS = {
-  alarm: ['notifications', 'sound', 'doNotDisturb', 'focus'],
   background: ['battery', 'vendorBattery'],
+  alarm: ['notifications', 'sound', 'doNotDisturb', 'focus'],
   sending: ['location', 'preciseLocation']
 }
 
@@ -57,13 +57,13 @@ export function ReadinessScreen() {
   return (
     <Screen header={header}>
       <SummaryCard checks={checks} />
-      <SettingsSection title={t('alerts:readiness.sections.alarm')}>
-        {renderChecks('alarm')}
-        <TestAlarmRow />
-      </SettingsSection>
       <SettingsSection title={t('alerts:readiness.sections.background')}>
         <ListeningRow />
         {renderChecks('background')}
+      </SettingsSection>
+      <SettingsSection title={t('alerts:readiness.sections.alarm')}>
+        {renderChecks('alarm')}
+        <TestAlarmRow />
       </SettingsSection>
       <SettingsSection title={t('alerts:readiness.sections.sending')}>{renderChecks('sending')}</SettingsSection>
       <LimitsSection />

@@ -7,38 +7,40 @@ const createCheck = (name, isPassed) => ({ name, status: isPassed ? 'passed' : '
 /** A setting that the app cannot read, so the user has to look at it. */
 const createManualCheck = (name) => ({ name, status: 'manual' })
 
-function getAndroidChecks(settings, isListeningEnabled) {
+function getBackgroundChecks(settings, isListeningEnabled) {
+  if (settings.os === 'ios') return [createCheck('listening', isListeningEnabled && settings.hasLocationPermission)]
   return [
-    createCheck('doNotDisturb', settings.overridesDoNotDisturb),
     createCheck('listening', isListeningEnabled),
     createCheck('battery', !settings.isBatteryOptimized),
     ...(settings.hasVendorManager ? [createManualCheck('vendorBattery')] : [])
   ]
 }
 
-function getIosChecks(settings, isListeningEnabled) {
-  return [createManualCheck('focus'), createCheck('listening', isListeningEnabled && settings.hasLocationPermission)]
+function getAlarmChecks(settings) {
+  // Without the permission, the other settings have no effect and cannot be changed.
+  if (!settings.hasNotificationPermission) return [createCheck('notifications', false)]
+  return [
+    createCheck('notifications', true),
+    createCheck('sound', settings.isSosAudible),
+    settings.os === 'ios' ? createManualCheck('focus') : createCheck('doNotDisturb', settings.overridesDoNotDisturb)
+  ]
+}
+
+function getLocationCheck({ hasLocationPermission, hasPreciseLocation }) {
+  if (hasLocationPermission && !hasPreciseLocation) return createCheck('preciseLocation', false)
+  return createCheck('location', hasLocationPermission)
 }
 
 /** `{ name, status: 'passed'|'failed'|'manual' }` for each setting that an alert depends on, or null until they are read. */
 export const selectReadinessChecks = createSelector(
   [selectDeviceSettings, (state) => selectIsListeningEnabled(state, selectDeviceSettings(state)?.os)],
-  (settings, isListeningEnabled) => {
-    if (!settings) return null
-    const getSystemChecks = settings.os === 'android' ? getAndroidChecks : getIosChecks
-    return [
-      createCheck('notifications', settings.hasNotificationPermission),
-      // Without the permission, the sound setting can be neither read nor changed.
-      ...(settings.hasNotificationPermission ? [createCheck('sound', settings.isSosAudible)] : []),
-      ...getSystemChecks(settings, isListeningEnabled),
-      settings.hasLocationPermission && !settings.hasPreciseLocation
-        ? createCheck('preciseLocation', false)
-        : createCheck('location', settings.hasLocationPermission)
+  (settings, isListeningEnabled) =>
+    settings && [
+      ...getBackgroundChecks(settings, isListeningEnabled),
+      ...getAlarmChecks(settings),
+      getLocationCheck(settings)
     ]
-  }
 )
 
-export const selectFailedCheckCount = (state) =>
-  selectReadinessChecks(state)?.filter(({ status }) => status === 'failed').length ?? 0
-
-export const selectHasReadinessProblem = (state) => selectFailedCheckCount(state) > 0
+export const selectHasReadinessProblem = (state) =>
+  selectReadinessChecks(state)?.some(({ status }) => status === 'failed') ?? false

@@ -5,7 +5,7 @@ export {
   TEST_ALARM_DELAY_SECONDS,
   testAlarmRequested
 } from './actions'
-export { selectFailedCheckCount, selectHasReadinessProblem, selectReadinessChecks } from './checks'
+export { selectHasReadinessProblem, selectReadinessChecks } from './checks'
 export {
   readinessReducer as default,
   selectDeviceSettings,

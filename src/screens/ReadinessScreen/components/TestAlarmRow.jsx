@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectDeviceSettings, TEST_ALARM_DELAY_SECONDS, testAlarmRequested } from '../../../store/readiness'
-import { ListRow, useNotice } from '../../../ui'
+import { Icon, ListRow, useNotice } from '../../../ui'
 
 export function TestAlarmRow() {
   const { t } = useTranslation()
@@ -20,6 +20,7 @@ export function TestAlarmRow() {
       icon="bell-ring-outline"
       title={t('alerts:test.action')}
       description={t('alerts:test.hint')}
+      trailing={<Icon name="play-circle-outline" color="primary" />}
       disabled={!hasNotificationPermission}
       onPress={requestTestAlarm}
     />
