@@ -6,6 +6,7 @@ import { selectMembers } from '../../src/store/members'
 import { sendText } from '../../src/store/outbox'
 import { selectIsOnboarded } from '../../src/store/profile'
 import { cancelSos, selectIncomingSosAlerts, selectSosSession, startSos } from '../../src/store/sos'
+import { SECOND_MS } from '../../src/tools/durations'
 
 import { createPair } from './support'
 
@@ -24,12 +25,12 @@ async function killAtEveryWrite({ prepare = async () => {}, act, check }) {
 
       const disarm = killAtWrite(pair.anna, writeNumber, { isWriteKept })
       act(pair).then(() => (isCompleted = true))
-      await pair.settle()
+      await pair.world.clock.advance(SECOND_MS)
       disarm()
       if (pair.anna.isRunning()) return expect(writeNumber).toBeGreaterThan(1)
 
       await pair.anna.restart()
-      await pair.settle()
+      await pair.world.clock.advance(SECOND_MS)
       expect(pair.anna.select(selectAppStatus)).toBe('ready')
       await check({ ...pair, isCompleted })
     }
@@ -114,7 +115,7 @@ describe('a phone that is killed at any write', () => {
     ['starting', async () => {}, ({ anna, groupId }) => anna.dispatch(startSos(groupId))],
     [
       'cancelling',
-      ({ anna, groupId, settle }) => Promise.all([anna.dispatch(startSos(groupId)), settle()]),
+      ({ world, anna, groupId }) => Promise.all([anna.dispatch(startSos(groupId)), world.clock.advance(SECOND_MS)]),
       ({ anna }) => anna.dispatch(cancelSos())
     ]
   ])('agrees with the group on whether its SOS is active, after %s it', async (_, prepare, act) => {

@@ -3,7 +3,7 @@ import { createWorld } from '../../dev/world'
 import { getReach } from '../../src/protocol/reach'
 import { selectAllMembers } from '../../src/store/members'
 import { sendText } from '../../src/store/outbox'
-import { MINUTE_MS } from '../../src/tools/durations'
+import { MINUTE_MS, SECOND_MS } from '../../src/tools/durations'
 
 export function silenceStorageWarnings() {
   const warn = withoutInjectedErrors(console.warn)
@@ -16,8 +16,9 @@ export async function createPair(phoneOptions) {
   const anna = await world.addPhone({ name: 'Anna', ...phoneOptions })
   const bruno = await world.addPhone({ name: 'Bruno' })
   const groupId = await world.createGroup('Alta Via 1', [anna, bruno])
+  await world.clock.advance(SECOND_MS)
+
   const settle = () => world.clock.advance(3 * MINUTE_MS)
-  await settle()
 
   async function send(phone, text) {
     await phone.dispatch(sendText(groupId, text))

@@ -10,7 +10,8 @@ import {
   Screen,
   SosHeaderButton,
   useBackHandler,
-  useGroup
+  useGroup,
+  useIsCompact
 } from '../../ui'
 import { MapWithPanel, OwnLocationNote, PanelHeader, PanelList, useMapScreen } from '../../ui/map/panel'
 
@@ -35,9 +36,10 @@ const toMarker = ({ id, name, position, age, isOld, isSos }) => ({
 export function GroupMapScreen({ route }) {
   const { groupId } = route.params
   const { t } = useTranslation()
+  const isCompact = useIsCompact()
   const group = useGroup(groupId)
   const [focus, setFocus] = useState(route.params.focus ?? null)
-  const { permission, ownPosition, now, selectedId, setSelectedId, isExpanded, setIsExpanded } = useMapScreen(
+  const { isReady, permission, ownPosition, now, selectedId, setSelectedId, isExpanded, setIsExpanded } = useMapScreen(
     focus?.memberId
   )
   const entries = useMemberEntries({ groupId, focus, ownPosition, now })
@@ -65,7 +67,13 @@ export function GroupMapScreen({ route }) {
   )
   const detailsHeader = selectedEntry && (
     <PanelHeader
-      leading={<MemberAvatar memberId={selectedId} name={selectedEntry.name} isHollow={selectedEntry.isOld} />}
+      leading={
+        <MemberAvatar
+          memberId={selectedId}
+          name={selectedEntry.name}
+          isHollow={selectedEntry.isOld || !selectedEntry.position}
+        />
+      }
       title={selectedEntry.name}
       titleColor="onSurface"
       caption={describePositionAge(t, selectedEntry)}
@@ -91,9 +99,16 @@ export function GroupMapScreen({ route }) {
     <Screen
       scrollable={false}
       hasBottomInset={false}
-      header={<AppHeader title={t('maps:group.title')} subtitle={group.name} actions={actions} />}
+      header={
+        <AppHeader
+          title={isCompact ? t('maps:view.map') : t('maps:group.title')}
+          subtitle={group.name}
+          actions={actions}
+        />
+      }
     >
       <MapWithPanel
+        isReady={isReady}
         mapProps={{ markers, ownPosition, selectedId, onSelect: select }}
         isExpanded={isExpanded}
         onExpandedChange={setIsExpanded}

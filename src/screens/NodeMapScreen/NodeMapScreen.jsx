@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectAreNodesLoaded, selectNodes } from '../../store/nodes'
 import { selectTracker } from '../../store/tracker'
-import { AppHeader, Button, EmptyState, Screen } from '../../ui'
+import { AppHeader, Button, EmptyState, Illustration, Screen } from '../../ui'
 
 import { NodeBrowser } from './components/NodeBrowser'
 import { NodeMapSubtitle } from './components/NodeMapSubtitle'
@@ -16,13 +16,9 @@ export function NodeMapScreen({ navigation }) {
 
   if (areNodesLoaded && nodes.length === 0 && !isPaired) {
     return (
-      <Screen header={<AppHeader title={t('maps:nodes.title')} />}>
-        <EmptyState
-          icon="radio-handheld"
-          tone="radio"
-          title={t('maps:nodes.noTracker.title')}
-          message={t('maps:nodes.noTracker.message')}
-        >
+      <Screen header={<AppHeader title={t('maps:nodes.title')} />} padded={false}>
+        <Illustration name="tracker" />
+        <EmptyState title={t('maps:nodes.noTracker.title')} message={t('maps:nodes.noTracker.message')}>
           <Button label={t('maps:nodes.noTracker.pair')} onPress={() => navigation.navigate('TrackerPairing')} />
         </EmptyState>
       </Screen>

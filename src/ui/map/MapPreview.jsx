@@ -6,7 +6,7 @@ import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg'
 import { useAppTheme, useStyles } from '../../styles'
 import { getDistanceMeters } from '../../tools/geometry'
 
-import { getMarkerColor } from './colors'
+import { getGroundColors, getMarkerColor } from './colors'
 import { AccuracyCircle } from './components/AccuracyCircle'
 import { Annotations } from './components/Annotations'
 import { BearingLine } from './components/BearingLine'
@@ -23,9 +23,11 @@ import { getAccuracyRadius, listGridAnnotations } from './layout/scene'
 
 const DEFAULT_SIZE = { width: 280, height: 120 }
 
-// The pin stands above its position, and the caller's label and the scale are along the lower edge.
+// The pin stands above its position, and the scale and the caller's labels take the lower edge and the top right.
 const PADDING = { left: 40, right: 40, top: 44, bottom: 46 }
 const FOOTER_HEIGHT = 36
+const CORNER_LABEL_SIZE = { width: 110, height: 40 }
+const PIN_CLEARANCE = { width: 28, height: 72 }
 const MAX_OWN_DISTANCE_METERS = 5000
 
 // Its tip is at the origin.
@@ -42,11 +44,15 @@ export const MapPreview = memo(function MapPreview({ position, memberId, isSos =
   const positions = isOwnShown ? [position, ownPosition] : [position]
   const camera = fitCamera(positions, { ...size, padding: PADDING, maxZoom: DETAIL_ZOOM })
   const viewport = { ...size, camera }
-  const [point, ownPoint] = positions.map((shownPosition) => projectPosition(viewport, shownPosition))
+  const points = positions.map((shownPosition) => projectPosition(viewport, shownPosition))
+  const [point, ownPoint] = points
   const grid = getGrid(viewport)
   const annotations = placeLabels(listGridAnnotations(grid, formatAxis), {
     area: { width: size.width, height: size.height - FOOTER_HEIGHT },
-    obstacles: [point, ownPoint].filter(Boolean).map((center) => getCenteredBox(center, { width: 28, height: 72 }))
+    obstacles: [
+      { left: size.width - CORNER_LABEL_SIZE.width, top: 0, ...CORNER_LABEL_SIZE },
+      ...points.map((center) => getCenteredBox(center, PIN_CLEARANCE))
+    ]
   }).filter(Boolean)
   const color = getMarkerColor(colors, { kind: isSos ? 'sos' : 'member', memberId })
 
@@ -81,8 +87,8 @@ export const MapPreview = memo(function MapPreview({ position, memberId, isSos =
   )
 })
 
-const createStyles = ({ colors }) => ({
-  preview: { height: DEFAULT_SIZE.height, overflow: 'hidden', backgroundColor: colors.secondaryContainer },
+const createStyles = (theme) => ({
+  preview: { height: DEFAULT_SIZE.height, overflow: 'hidden', backgroundColor: getGroundColors(theme).ground },
   drawing: { position: 'absolute' },
   scale: { position: 'absolute', right: 10, bottom: 10, alignItems: 'flex-end' }
 })

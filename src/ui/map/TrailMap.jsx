@@ -2,6 +2,7 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../styles'
 
+import { getGroundColors } from './colors'
 import { MapViewport } from './components/MapViewport'
 import { useLayoutSize } from './hooks/useLayoutSize'
 
@@ -47,6 +48,6 @@ export function TrailMap({
   )
 }
 
-const createStyles = ({ colors }) => ({
-  map: { overflow: 'hidden', backgroundColor: colors.secondaryContainer }
+const createStyles = (theme) => ({
+  map: { overflow: 'hidden', backgroundColor: getGroundColors(theme).ground }
 })

@@ -13,3 +13,9 @@ export function getMarkerColor(colors, marker) {
   if (marker.kind === 'own') return colors.primary
   return getAvatarColor(colors, marker.memberId)
 }
+
+/** The ground of the grid map, and the tint that each distance ring adds to it. */
+export const getGroundColors = ({ colors, dark }) =>
+  dark
+    ? { ground: colors.secondaryContainer, ringTint: withOpacity(colors.tertiary, 0.03) }
+    : { ground: colors.primaryContainer, ringTint: withOpacity(colors.background, 0.3) }

@@ -32,7 +32,7 @@ export function MemberRow({ entry, onPress }) {
         <View style={styles.line}>
           {route && <RouteBadge route={route} />}
           <Text variant="bodySmall" color="onSurfaceVariant" style={styles.shrinking}>
-            {ageText}
+            {isCompact ? describePositionAge(t, entry, '\n') : ageText}
           </Text>
         </View>
       </View>

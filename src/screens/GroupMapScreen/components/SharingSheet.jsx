@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
 import { SHARING_DURATIONS_MS, startPositionSharing } from '../../../store/positionSharing'
-import { BottomSheet, Button, InfoNote, SegmentedChoice, Text, useFormat, useSingleFlight } from '../../../ui'
+import { HOUR_MS } from '../../../tools/durations'
+import { BottomSheet, Button, InfoNote, SegmentedChoice, Text, useSingleFlight } from '../../../ui'
 
 export function SharingSheet({ groupId, permission, visible, onDismiss }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { formatDuration } = useFormat()
   const [durationMs, setDurationMs] = useState(SHARING_DURATIONS_MS[0])
   const [isRefused, setIsRefused] = useState(false)
 
@@ -26,7 +26,10 @@ export function SharingSheet({ groupId, permission, visible, onDismiss }) {
       <Text color="onSurfaceVariant">{t('maps:sharing.explanation')}</Text>
       <SegmentedChoice
         label={t('maps:sharing.duration')}
-        options={SHARING_DURATIONS_MS.map((value) => ({ value, label: formatDuration(value) }))}
+        options={SHARING_DURATIONS_MS.map((value) => ({
+          value,
+          label: t('maps:sharing.hours', { hours: value / HOUR_MS })
+        }))}
         value={durationMs}
         onChange={setDurationMs}
       />

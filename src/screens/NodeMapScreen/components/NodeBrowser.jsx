@@ -20,7 +20,7 @@ import { ViewToggle } from './ViewToggle'
 export function NodeBrowser({ nodes }) {
   const { t } = useTranslation()
   const { formatDistance } = useFormat()
-  const { permission, ownPosition, now, selectedId, setSelectedId, isExpanded, setIsExpanded } = useMapScreen()
+  const { isReady, permission, ownPosition, now, selectedId, setSelectedId, isExpanded, setIsExpanded } = useMapScreen()
   const entries = listNodeEntries({ nodes, ownPosition, now })
   const selectedEntry = entries.find((entry) => entry.id === selectedId)
 
@@ -54,6 +54,7 @@ export function NodeBrowser({ nodes }) {
 
   return (
     <MapWithPanel
+      isReady={isReady}
       mapProps={{ markers, ownPosition, selectedId, onSelect: setSelectedId }}
       // A selected node is shown on the map; closing it returns to the view that the user chose.
       isExpanded={isExpanded && !selectedEntry}

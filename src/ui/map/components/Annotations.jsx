@@ -9,13 +9,9 @@ export function Annotations({ annotations }) {
 
   return annotations.map(({ id, kind, text, box }) => (
     <G key={id} transform={`translate(${box.left} ${box.top})`}>
-      <Rect
-        width={box.width}
-        height={box.height}
-        rx={box.height / 2}
-        fill={kind === 'ring' ? colors.background : colors.secondaryContainer}
-        fillOpacity={kind === 'ring' ? 1 : 0.6}
-      />
+      {kind === 'ring' && (
+        <Rect width={box.width} height={box.height} rx={box.height / 2} fill={colors.surface} fillOpacity={0.85} />
+      )}
       <Text
         x={box.width / 2}
         y={ANNOTATION_FONT_SIZE}

@@ -1,6 +1,7 @@
 import { Circle, Path } from 'react-native-svg'
 
 import { useAppTheme } from '../../../styles'
+import { getGroundColors } from '../colors'
 
 const TICK_COUNT = 24
 const TICKS_PER_COMPASS_POINT = 3
@@ -14,29 +15,18 @@ function getTickPath(center, radius) {
   }).join('')
 }
 
-/** Rings of equal distance around `center`, with a tick every 15° of bearing. */
-export function DistanceRings({ center, rings }) {
-  const { colors } = useAppTheme()
+/** Rings of equal distance around `center`. With `hasTicks`, each has a tick every 15° of bearing. */
+export function DistanceRings({ center, rings, hasTicks = false }) {
+  const theme = useAppTheme()
+  const strokeProps = { stroke: theme.colors.primary, strokeOpacity: 0.36 }
+  const { ringTint } = getGroundColors(theme)
 
   return (
     <>
-      {rings.map(({ radius }, index) => (
-        <Circle
-          key={index}
-          cx={center.x}
-          cy={center.y}
-          r={radius}
-          fill={colors.background}
-          fillOpacity={0.26}
-          stroke={colors.primary}
-          strokeOpacity={0.4}
-        />
+      {[...rings].reverse().map(({ radius }, index) => (
+        <Circle key={index} cx={center.x} cy={center.y} r={radius} fill={ringTint} {...strokeProps} />
       ))}
-      <Path
-        d={rings.map(({ radius }) => getTickPath(center, radius)).join('')}
-        stroke={colors.primary}
-        strokeOpacity={0.4}
-      />
+      {hasTicks && <Path d={rings.map(({ radius }) => getTickPath(center, radius)).join('')} {...strokeProps} />}
     </>
   )
 }

@@ -68,7 +68,7 @@ export function GridLayer({
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <View aria-hidden style={styles.drawing}>
           <Svg {...canvasSize}>
-            {own && <DistanceRings center={own.point} rings={rings} />}
+            {own && <DistanceRings center={own.point} rings={rings} hasTicks />}
             <GridLines grid={grid} size={canvasSize} />
             {own && <AccuracyCircle point={own.point} radius={own.accuracyRadius} color={colors.primary} />}
             {symbols.map(({ id, point, accuracyRadius, cluster }) => (
@@ -88,11 +88,6 @@ export function GridLayer({
             )}
             <Annotations annotations={annotations} />
           </Svg>
-          {own && (
-            <View style={[styles.item, own.box]}>
-              <OwnDot isOld={ownMarker.isOld} />
-            </View>
-          )}
           {labels.map(({ id, title, detail, box }) => (
             <View key={id} style={[styles.item, box]}>
               <MapLabel title={title} detail={detail} />
@@ -116,6 +111,11 @@ export function GridLayer({
             <MarkerSymbol cluster={cluster} isSelected={id === selectedId} />
           </Pressable>
         ))}
+        {own && (
+          <View style={[styles.item, styles.ownDot, own.box, { zIndex: symbols.length + 1 }]}>
+            <OwnDot isOld={ownMarker.isOld} hasHalo={!own.isBadge} />
+          </View>
+        )}
       </View>
     </GestureDetector>
   )
@@ -124,5 +124,6 @@ export function GridLayer({
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   item: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  ownDot: { pointerEvents: 'none' },
   pressed: { transform: [{ scale: 0.92 }] }
 })

@@ -16,7 +16,7 @@ export function LayerNote({ box, reason }) {
     <View style={[styles.container, box]}>
       <View aria-live="polite" style={styles.note}>
         <Icon name="cloud-off-outline" size={18} color={colors.onMapUncached} />
-        <Text variant="labelSmall" numberOfLines={2} maxFontSizeMultiplier={MAX_MAP_FONT_SCALE} style={styles.text}>
+        <Text variant="labelSmall" maxFontSizeMultiplier={MAX_MAP_FONT_SCALE} style={styles.text}>
           {t(`maps:map.note.${reason}`)}
         </Text>
       </View>

@@ -11,6 +11,7 @@ import { layOutControls } from '../layout/controls'
 import { DETAIL_ZOOM, framePositions, listInitialPositions, listPositions } from '../layout/framing'
 
 import { ButtonGroup } from './ButtonGroup'
+import { EmptyMapMessage } from './EmptyMapMessage'
 import { GridLayer } from './GridLayer'
 import { LayerNote } from './LayerNote'
 import { MapLegend } from './MapLegend'
@@ -34,10 +35,11 @@ export function MapViewport({
     () => listInitialPositions({ markers, ownPosition, selectedId }),
     [markers, ownPosition, selectedId]
   )
-  const automaticCamera = framePositions(initialPositions, size)
-  const layer = useMapLayer({ isTerrainAllowed, initialViewport: { ...size, camera: automaticCamera } })
+  const initialViewport = { ...size, camera: framePositions(initialPositions, size) }
+  const layer = useMapLayer({ isTerrainAllowed, initialViewport })
+  const frame = { ...size, hasNote: layer.noteReason !== null }
   const { camera, setCamera, moveCamera, holdCamera } = useMapCamera({
-    automaticCamera,
+    automaticCamera: framePositions(initialPositions, frame),
     selectedId,
     // The native map animates by itself.
     isAnimated: !layer.isTerrain
@@ -49,7 +51,7 @@ export function MapViewport({
   function handleClusterPress(cluster) {
     // Markers at one spot, such as a hut, never separate, so a press selects the first of them.
     if (clusterMarkers(cluster.markers, MAX_ZOOM).length > 1 && camera.zoom < MAX_ZOOM) {
-      const clusterCamera = framePositions(listPositions(cluster.markers), size, MAX_ZOOM)
+      const clusterCamera = framePositions(listPositions(cluster.markers), { ...frame, maxZoom: MAX_ZOOM })
       moveCamera(createCamera(clusterCamera, Math.max(clusterCamera.zoom, camera.zoom + 1)))
     } else if (onSelect) {
       holdCamera(cluster.id)
@@ -61,7 +63,7 @@ export function MapViewport({
     markers.length > 0 && {
       icon: 'fit-to-screen-outline',
       label: t('maps:map.fitAll'),
-      onPress: () => moveCamera(framePositions(listPositions(markers, ownPosition), size))
+      onPress: () => moveCamera(framePositions(listPositions(markers, ownPosition), frame))
     },
     ownPosition && {
       icon: 'crosshairs-gps',
@@ -77,7 +79,12 @@ export function MapViewport({
     ? { icon: 'grid', label: t('maps:map.showGrid'), onPress: layer.toggleLayer }
     : { icon: 'terrain', label: t('maps:map.showTerrain'), onPress: layer.toggleLayer }
 
-  const boxes = layOutControls(size, { framingButtonCount: framingButtons.length, isInteractive, layer })
+  const isEmpty = initialPositions.length === 0 && !layer.isTerrain
+  const boxes = layOutControls(size, {
+    framingButtonCount: framingButtons.length,
+    isInteractive: isInteractive && !isEmpty,
+    layer
+  })
   const layerProps = {
     viewport,
     markers,
@@ -101,6 +108,7 @@ export function MapViewport({
           moveCamera={moveCamera}
         />
       )}
+      {isEmpty && <EmptyMapMessage size={size} />}
       {boxes.note && <LayerNote box={boxes.note} reason={layer.noteReason} />}
       <MapLegend box={boxes.legend} viewport={viewport} onMove={moveCamera} onZoom={zoomBy} />
       {boxes.layer && <ButtonGroup box={boxes.layer} buttons={[layerButton]} />}

@@ -53,7 +53,7 @@ export const MarkerSymbol = memo(function MarkerSymbol({ cluster, isSelected }) 
         face={kind === 'cluster' ? 'bold' : 'slabBold'}
         color={isOld ? hollow : text}
         maxFontSizeMultiplier={1}
-        style={styles.text}
+        style={cluster.markers.length > 99 ? styles.smallText : styles.text}
       >
         {kind === 'cluster' ? cluster.markers.length : getInitials(marker.name, 1)}
       </Text>
@@ -72,6 +72,7 @@ const createStyles = ({ colors }) => ({
     boxShadow: SHADOW
   },
   text: { fontSize: 18 },
+  smallText: { fontSize: 15 },
   old: { borderWidth: 2.5, borderStyle: 'dashed', backgroundColor: colors.surface },
   sos: { borderColor: colors.onSos, backgroundColor: colors.sos },
   node: { ...SYMBOL_SIZES.node, boxShadow: SHADOW },

@@ -1,6 +1,7 @@
 const MAP_BUTTON_SIZE = 48
 const LEGEND_SIZE = { width: 124, height: 36 }
 
+const NOTE_HEIGHT = 32
 const MARGIN = 12
 const GAP = 8
 
@@ -21,7 +22,7 @@ export function layOutControls({ width, height }, { framingButtonCount, isIntera
 
   return {
     legend: { left: MARGIN, top: legendTop, ...LEGEND_SIZE },
-    note: layer.noteReason ? { left: MARGIN, top: MARGIN, width: left - GAP - MARGIN, height: MAP_BUTTON_SIZE } : null,
+    note: layer.noteReason ? { left: MARGIN, top: MARGIN, width: left - GAP - MARGIN, height: NOTE_HEIGHT } : null,
     layer: layer.hasTerrain ? createColumn(MARGIN, 1) : null,
     framing: isInteractive && framingButtonCount > 0 ? framing : null,
     zoom: isInteractive && hasRoomForZoom ? zoom : null

@@ -10,12 +10,17 @@ const ITALY_CAMERA = createCamera({ lat: 42.5, lon: 12.5 }, 5)
 // A member who stayed at home, or a node from last week's stage, must not shrink the others to one cluster.
 const NEARBY_DISTANCE_METERS = 25_000
 
-/** The camera that shows `positions`, clear of the controls on the right and with room for labels below. */
-export function framePositions(positions, size, maxZoom = MAX_FITTED_ZOOM) {
+// These keep symbols clear of the buttons on the right, the scale at the bottom and a note at the top.
+const PADDING = { left: 52, right: 96, top: 50, bottom: 88 }
+const LOW_MAP_PADDING = { ...PADDING, top: 32, bottom: 74 }
+const MAX_LOW_MAP_HEIGHT = 300
+const TOP_PADDING_UNDER_NOTE = 72
+
+export function framePositions(positions, { width, height, hasNote = false, maxZoom = MAX_FITTED_ZOOM }) {
   if (positions.length === 0) return ITALY_CAMERA
-  const verticalScale = Math.min(1, size.height / 360)
-  const padding = { left: 52, right: 96, top: 56 * verticalScale, bottom: 92 * verticalScale }
-  return fitCamera(positions, { ...size, padding, maxZoom })
+  const padding = height > MAX_LOW_MAP_HEIGHT ? PADDING : LOW_MAP_PADDING
+  const top = hasNote ? TOP_PADDING_UNDER_NOTE : padding.top
+  return fitCamera(positions, { width, height, padding: { ...padding, top }, maxZoom })
 }
 
 export const listPositions = (markers, ownPosition) =>

@@ -35,6 +35,8 @@ export const doBoxesOverlap = (first, second) =>
   first.top < second.top + second.height &&
   second.top < first.top + first.height
 
+export const isPointInBox = ({ x, y }, box) => doBoxesOverlap({ left: x, top: y, width: 0, height: 0 }, box)
+
 const isBoxInside = (box, area) =>
   box.left >= EDGE_MARGIN_DP &&
   box.top >= EDGE_MARGIN_DP &&

@@ -1,16 +1,17 @@
 import { getMetersPerDp, projectPosition } from './camera'
 import { getDistanceRings, getGrid } from './grid'
-import { doBoxesOverlap, estimateTextWidth, getCenteredBox, listBoxesAround, placeLabels } from './labels'
+import { doBoxesOverlap, estimateTextWidth, getCenteredBox, isPointInBox, listBoxesAround, placeLabels } from './labels'
 import { getSymbolKind, listLabelTexts, SYMBOL_SIZES } from './symbols'
 
-export const LABEL_FONT_SIZE = 14
-export const LABEL_LINE_HEIGHT = 20
+const LABEL_FONT_SIZE = 14
+const LABEL_LINE_HEIGHT = 20
 export const LABEL_PADDING = { x: 8, y: 2 }
-export const MAX_LABEL_WIDTH = 200
+const MAX_LABEL_WIDTH = 200
 export const ANNOTATION_FONT_SIZE = 12
 
 const ANNOTATION_HEIGHT = 16
 const ANNOTATION_INSET = 5
+const BADGE_INSET = 5
 
 // Compass bearings at which a ring's distance can be written, in order of preference.
 const RING_LABEL_BEARINGS = [45, 315, 135, 225, 0, 180, 90, 270]
@@ -42,18 +43,35 @@ function listRingAnnotations(ring, center, formatDistance) {
 
 /** Longitudes along the top edge and latitudes along the left edge, each beside its line. */
 export function listGridAnnotations({ meridians, parallels, decimalCount }, formatAxis) {
-  function createAnnotations(lines, axis, getOrigin) {
+  function createAnnotations(lines, axis, listOrigins) {
     return lines
       .filter((line) => line.isMajor)
       .map((line) => {
         const text = formatAxis(line.degrees, axis, decimalCount)
-        return [{ id: `${axis}:${text}`, kind: 'grid', text, box: { ...getOrigin(line), ...getAnnotationSize(text) } }]
+        const size = getAnnotationSize(text)
+        return listOrigins(line).map((origin) => ({
+          id: `${axis}:${text}`,
+          kind: 'grid',
+          text,
+          box: { ...origin, ...size }
+        }))
       })
   }
   return [
-    ...createAnnotations(meridians, 'lon', ({ x }) => ({ left: x + 1, top: ANNOTATION_INSET })),
-    ...createAnnotations(parallels, 'lat', ({ y }) => ({ left: ANNOTATION_INSET, top: y - ANNOTATION_HEIGHT - 1 }))
+    ...createAnnotations(meridians, 'lon', ({ x }) => [{ left: x + 1, top: ANNOTATION_INSET }]),
+    ...createAnnotations(parallels, 'lat', ({ y }) =>
+      [y - ANNOTATION_HEIGHT - 1, y + 1].map((top) => ({ left: ANNOTATION_INSET, top }))
+    )
   ]
+}
+
+/** Next to other people the own dot would be hidden, so it becomes a badge on the corner of their symbol. */
+function uncoverOwnSymbol(own, symbols) {
+  const coveringSymbol = symbols.find(({ box }) => isPointInBox(own.point, box))
+  if (!coveringSymbol) return own
+  const { left, top, width } = coveringSymbol.box
+  const corner = { x: left + width - BADGE_INSET, y: top + BADGE_INSET }
+  return { ...own, isBadge: true, box: getCenteredBox(corner, SYMBOL_SIZES.own) }
 }
 
 /** The radius in dp of the circle that shows the accuracy of `position`, or 0 when it is too small to see. */
@@ -75,12 +93,16 @@ export function layOutScene({ viewport, clusters, ownMarker, obstacles, fontScal
     return { ...properties, kind, point, accuracyRadius, box: getCenteredBox(point, SYMBOL_SIZES[kind]) }
   }
 
-  const isInView = (symbol) => doBoxesOverlap(symbol.box, viewportBox)
-  const own = ownMarker && createSymbol(ownMarker.position, 'own', { id: 'own' })
   const symbols = clusters
     .map((cluster) => createSymbol(cluster.position, getSymbolKind(cluster), { id: cluster.id, cluster }))
-    .filter(isInView)
-  const labelledSymbols = own && isInView(own) ? [...symbols, own] : symbols
+    .filter(({ box }) => doBoxesOverlap(box, viewportBox))
+  const own = ownMarker && uncoverOwnSymbol(createSymbol(ownMarker.position, 'own', { id: 'own' }), symbols)
+
+  // The own label is placed first, or a member's label could take its side of the dot and seem to name it.
+  const allSymbols = own ? [own, ...symbols] : symbols
+  const labelledSymbols = allSymbols.filter(
+    ({ point }) => isPointInBox(point, viewportBox) && !obstacles.some((box) => isPointInBox(point, box))
+  )
 
   const labelCandidates = labelledSymbols.map(({ id, box: symbolBox, cluster }) =>
     listLabelTexts(cluster ?? { markers: [ownMarker] }).flatMap((text) =>
@@ -96,7 +118,7 @@ export function layOutScene({ viewport, clusters, ownMarker, obstacles, fontScal
       ...listGridAnnotations(grid, texts.formatAxis),
       ...rings.map((ring) => listRingAnnotations(ring, own.point, texts.formatDistance))
     ],
-    { area: viewport, obstacles: [...obstacles, ...labelledSymbols.map((symbol) => symbol.box)] }
+    { area: viewport, obstacles: [...obstacles, ...allSymbols.map((symbol) => symbol.box)] }
   )
 
   return {

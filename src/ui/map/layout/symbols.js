@@ -3,7 +3,7 @@ export const SYMBOL_SIZES = {
   sos: { width: 44, height: 44 },
   node: { width: 58, height: 32 },
   cluster: { width: 52, height: 52 },
-  own: { width: 22, height: 22 }
+  own: { width: 30, height: 30 }
 }
 
 const MAX_NAMED_MEMBER_COUNT = 2

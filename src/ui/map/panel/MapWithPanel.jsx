@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../../../styles'
 import { TrailMap } from '../TrailMap'
@@ -9,18 +10,21 @@ const PANEL_OVERLAP = 24
 const MIN_SWIPE_DISTANCE = 16
 
 /** A map above a panel. The expanded panel replaces the map; a swipe on `header` expands or collapses it. */
-export function MapWithPanel({ mapProps, isExpanded, onExpandedChange, header, children }) {
+export function MapWithPanel({ isReady, mapProps, isExpanded, onExpandedChange, header, children }) {
   const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
   const swipe = usePanGesture({
     disableReanimated: true,
     activeOffsetY: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
     onDeactivate: ({ translationY }) => onExpandedChange(translationY < 0)
   })
 
+  if (!isReady) return null
+
   return (
     <>
       {!isExpanded && <TrailMap {...mapProps} isTerrainAllowed bottomInset={PANEL_OVERLAP} style={styles.map} />}
-      <View style={[styles.panel, !isExpanded && styles.overlappingPanel]}>
+      <View style={[styles.panel, !isExpanded && styles.overlappingPanel, { paddingBottom: insets.bottom }]}>
         <GestureDetector gesture={swipe}>
           <View collapsable={false}>
             <View style={styles.handle} />
@@ -34,8 +38,16 @@ export function MapWithPanel({ mapProps, isExpanded, onExpandedChange, header, c
 }
 
 const createStyles = ({ colors, radii, shadow }) => ({
-  map: { flex: 6, marginBottom: -PANEL_OVERLAP },
-  panel: { flex: 5, backgroundColor: colors.surface },
+  map: { flex: 21, marginBottom: -PANEL_OVERLAP },
+  panel: { flex: 20, backgroundColor: colors.surface },
   overlappingPanel: { ...shadow, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  handle: { alignSelf: 'center', width: 36, height: 4, marginTop: 8, borderRadius: 2, backgroundColor: colors.outline }
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 7,
+    marginBottom: 1,
+    borderRadius: 2,
+    backgroundColor: colors.outline
+  }
 })

@@ -1,38 +1,34 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { InfoNote, useFormat } from '../..'
+import { useFormat } from '../..'
 import { isPositionFresh, selectLocationErrorReason } from '../../../store/location'
 
-const NOTE_STYLE = { marginHorizontal: 16, marginVertical: 4 }
+import { PanelNote } from './PanelNote'
 
-/** Explains why the user's own dot and the distances are missing or out of date. `permission` comes from usePermission. */
+/** Explains why the user's own dot and the distances are missing or out of date. */
 export function OwnLocationNote({ permission, ownPosition, now }) {
   const { t } = useTranslation()
   const { formatAge } = useFormat()
   const errorReason = useSelector(selectLocationErrorReason)
-  const noteProps = { tone: 'muted', icon: 'crosshairs-off', style: NOTE_STYLE }
 
   if (permission.status === 'denied' || permission.status === 'blocked') {
-    const action =
-      permission.status === 'denied'
-        ? { label: t('maps:location.allow'), onPress: permission.request }
-        : { label: t('common:actions.openSettings'), onPress: permission.openSettings }
-    return (
-      <InfoNote {...noteProps} action={action}>
-        {t('maps:location.denied')}
-      </InfoNote>
-    )
+    const action = {
+      label: t('maps:location.allow'),
+      accessibilityLabel: t('maps:location.allowLabel'),
+      onPress: permission.status === 'blocked' ? permission.openSettings : permission.request
+    }
+    return <PanelNote tone="muted" icon="crosshairs-off" title={t('maps:location.denied')} action={action} />
   }
-  if (permission.status === 'unavailable' || errorReason === 'unavailable') {
-    return <InfoNote {...noteProps}>{t('maps:location.switchedOff')}</InfoNote>
-  }
-  if (permission.status === 'granted' && !(ownPosition && isPositionFresh(ownPosition, now))) {
-    return (
-      <InfoNote {...noteProps} icon="crosshairs-question">
-        {ownPosition ? t('maps:location.old', { age: formatAge(ownPosition.at, now) }) : t('maps:location.searching')}
-      </InfoNote>
-    )
-  }
-  return null
+  if (ownPosition && isPositionFresh(ownPosition, now)) return null
+
+  const isSwitchedOff = permission.status === 'unavailable' || errorReason === 'unavailable'
+  return (
+    <PanelNote
+      tone="muted"
+      icon={isSwitchedOff ? 'crosshairs-off' : 'crosshairs-question'}
+      title={isSwitchedOff ? t('maps:location.switchedOff') : t('maps:location.searching')}
+      detail={ownPosition && t('maps:location.old', { age: formatAge(ownPosition.at, now) })}
+    />
+  )
 }

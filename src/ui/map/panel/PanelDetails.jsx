@@ -1,23 +1,12 @@
 import { ScrollView } from 'react-native'
 
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-
-import { useAppTheme } from '../../../styles'
+import { useStyles } from '../../../styles'
 
 export function PanelDetails({ children }) {
-  const { spacing } = useAppTheme()
-  const insets = useSafeAreaInsets()
-
-  return (
-    <ScrollView
-      contentContainerStyle={{
-        gap: spacing(1.5),
-        paddingHorizontal: 16,
-        paddingTop: 4,
-        paddingBottom: insets.bottom + 12
-      }}
-    >
-      {children}
-    </ScrollView>
-  )
+  const styles = useStyles(createStyles)
+  return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
 }
+
+const createStyles = ({ spacing }) => ({
+  content: { gap: spacing(1.5), paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 }
+})

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 const getEntryId = (entry) => entry.id
 
@@ -7,14 +6,5 @@ const getEntryId = (entry) => entry.id
 const FIXED_SCROLL_OFFSET = { disabled: true }
 
 export function PanelList(listProps) {
-  const insets = useSafeAreaInsets()
-
-  return (
-    <FlashList
-      keyExtractor={getEntryId}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      contentContainerStyle={{ paddingBottom: insets.bottom + 8 }}
-      {...listProps}
-    />
-  )
+  return <FlashList keyExtractor={getEntryId} maintainVisibleContentPosition={FIXED_SCROLL_OFFSET} {...listProps} />
 }

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next'
 
 import { Text, useFormat } from '../..'
 import { useStyles } from '../../../styles'
-import { formatCoordinates } from '../../sos'
+import { formatCoordinateLines } from '../../sos/formatCoordinates'
 
 import { BearingArrow } from './BearingArrow'
 import { useOffsetText } from './useOffsetText'
+
+const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0')
 
 /** Where a selected marker is: its distance and bearing when `offset` is known, and its coordinates. */
 export function PositionSummary({ position, offset, arrowColor, note }) {
@@ -41,11 +43,11 @@ export function PositionSummary({ position, offset, arrowColor, note }) {
       )}
       <View>
         <Text selectable variant="titleMedium">
-          {formatCoordinates(position, t)}
+          {formatCoordinateLines(position, t).map(preventLineBreaks).join(', ')}
         </Text>
         {measurements.length > 0 && (
           <Text variant="bodySmall" color="onSurfaceVariant">
-            {measurements.join(' · ')}
+            {measurements.map(preventLineBreaks).join(' · ')}
           </Text>
         )}
       </View>

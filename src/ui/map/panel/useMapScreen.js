@@ -21,5 +21,8 @@ export function useMapScreen(initialSelectedId = null) {
     dispatch(recordEvent('map_opened'))
   }, [dispatch])
 
-  return { permission, ownPosition, now, selectedId, setSelectedId, isExpanded, setIsExpanded }
+  // Until the permission is known the user's position is missing, and the map and the list would jump when it came.
+  const isReady = permission.status !== null
+
+  return { isReady, permission, ownPosition, now, selectedId, setSelectedId, isExpanded, setIsExpanded }
 }
