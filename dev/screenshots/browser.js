@@ -9,6 +9,8 @@ const { findFreePort, isPortOpen, startProcess } = require('../server/processes'
 const ROOT_DIRECTORY = path.join(__dirname, '../..')
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
+const PHONE_TEXT_RENDERING = ['--disable-lcd-text', '--font-render-hinting=none']
+
 function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -19,7 +21,7 @@ function findChromium() {
 }
 
 function launchChromium() {
-  return chromium.launch({ executablePath: findChromium() })
+  return chromium.launch({ executablePath: findChromium(), args: PHONE_TEXT_RENDERING })
 }
 
 /** Starts Metro on a free port, or reuses the one at METRO_URL. */

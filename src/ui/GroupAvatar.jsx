@@ -7,12 +7,14 @@ import { getInitials } from '../tools/text'
 import { AvatarInitials } from './AvatarInitials'
 import { Icon } from './Icon'
 
+// "Ciclovia del Sole" becomes CS.
+const LOWER_CASE_INNER_WORD = / [a-zà-ÿ]\S*(?= )/g
 const RIDGE_PATH = 'M0 50 13 41 22 47 37 38 56 48V56H0Z'
 
 /** Without a `groupId`, as for a group that is not created yet, it takes the primary colour. */
 export function GroupAvatar({ groupId, name, size = 56, style }) {
   const { colors } = useAppTheme()
-  const initials = getInitials(name)
+  const initials = getInitials(name.replace(LOWER_CASE_INNER_WORD, ''))
   const tileStyle = {
     width: size,
     height: size,

@@ -5,14 +5,14 @@ import { useIsCompact } from './hooks/useIsCompact'
 import { Illustration } from './Illustration'
 
 /** A centred card over a ridge that continues the header. Place it first in an unpadded Screen. */
-export function HeroCard({ isWide = false, children }) {
+export function HeroCard({ children }) {
   const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
 
   return (
     <View>
       <Illustration name="invite" style={styles.backdrop} />
-      <View style={[styles.card, (isWide || isCompact) && styles.wideCard]}>{children}</View>
+      <View style={[styles.card, isCompact && styles.wideCard]}>{children}</View>
     </View>
   )
 }

@@ -13,7 +13,7 @@ export function Logo({ size = 32, variant = 'mark', style }) {
   return (
     <View aria-hidden style={style}>
       <Svg width={size} height={size} viewBox={isIcon ? '0 0 96 96' : '9 12 72 72'}>
-        {isIcon && <Rect width="96" height="96" rx="22" fill={GREEN} />}
+        {isIcon && <Rect width="96" height="96" rx="28" fill={GREEN} />}
         <Path d="M70.5 26.3A30 30 0 1 0 70.5 69.7" fill="none" stroke={CREAM} strokeWidth="7.5" strokeLinecap="round" />
         <Circle cx="70.5" cy="26.3" r="8" fill={AMBER} />
         <Circle cx="70.5" cy="69.7" r="8" fill={CREAM} />

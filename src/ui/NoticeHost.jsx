@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native'
 
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles'
 import { NoticeContext } from './hooks/useNotice'
@@ -11,7 +12,9 @@ const NOTICE_DURATION_MS = 5000
 // Clears a footer button, the tool bar or the composer.
 const BOTTOM_CLEARANCE = 72
 
-export function NoticeHost({ children }) {
+/** `isAtTop` keeps the notice clear of an open sheet or dialog. */
+export function NoticeHost({ isAtTop, children }) {
+  const insets = useSafeAreaInsets()
   const styles = useStyles(createStyles)
   const [notice, setNotice] = useState({ id: 0, text: '', isVisible: false })
 
@@ -23,7 +26,7 @@ export function NoticeHost({ children }) {
   return (
     <NoticeContext value={showNotice}>
       {children}
-      <KeyboardStickyView pointerEvents="box-none" style={styles.layer}>
+      <KeyboardStickyView enabled={!isAtTop} pointerEvents="box-none" style={styles.layer}>
         <Snackbar
           key={notice.id}
           visible={notice.isVisible}
@@ -31,7 +34,7 @@ export function NoticeHost({ children }) {
           duration={NOTICE_DURATION_MS}
           onDismiss={() => setNotice((current) => ({ ...current, isVisible: false }))}
           accessibilityLiveRegion="none"
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={isAtTop ? { top: insets.top, bottom: 'auto' } : styles.wrapper}
           style={styles.snackbar}
         >
           {notice.text}

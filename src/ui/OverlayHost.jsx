@@ -3,19 +3,24 @@ import { StyleSheet, View } from 'react-native'
 
 import { Portal } from 'react-native-paper'
 
+import { NoticeHost } from './NoticeHost'
+
 export const OverlayCountContext = createContext(null)
 
-/** Draws sheets and dialogs above `children`, which screen readers skip while one is open. */
+/** Draws sheets and dialogs above `children`, and notices above both. Screen readers skip what an overlay covers. */
 export function OverlayHost({ children }) {
   const [overlayCount, setOverlayCount] = useState(0)
+  const hasOverlay = overlayCount > 0
 
   return (
     <OverlayCountContext value={setOverlayCount}>
-      <Portal.Host>
-        <View aria-hidden={overlayCount > 0} style={styles.content}>
-          {children}
-        </View>
-      </Portal.Host>
+      <NoticeHost isAtTop={hasOverlay}>
+        <Portal.Host>
+          <View aria-hidden={hasOverlay} style={styles.content}>
+            {children}
+          </View>
+        </Portal.Host>
+      </NoticeHost>
     </OverlayCountContext>
   )
 }

@@ -8,7 +8,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { createTheme } from '../styles'
 import { PlatformContext } from './hooks/usePlatform'
-import { NoticeHost } from './NoticeHost'
 import { OverlayHost } from './OverlayHost'
 
 /** Provides everything that the kit's components and hooks read. */
@@ -24,9 +23,7 @@ export function UiProvider({ platform, children }) {
           <KeyboardProvider>
             <PaperProvider theme={theme}>
               <StatusBar barStyle="light-content" />
-              <NoticeHost>
-                <OverlayHost>{children}</OverlayHost>
-              </NoticeHost>
+              <OverlayHost>{children}</OverlayHost>
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

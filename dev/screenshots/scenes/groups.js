@@ -17,6 +17,9 @@ async function addChat({ world, giulia, name, memberName, ageMs, send }) {
   const groupId = await world.createGroup(name, [giulia, member])
   giulia.setClockOffset(-ageMs)
   await send(member, groupId)
+  await world.clock.runUntil(
+    async () => (await member.readMessages(groupId)).length === (await giulia.readMessages(groupId)).length
+  )
   await world.clock.advance(1000)
   giulia.setClockOffset(0)
   member.kill()
@@ -87,6 +90,8 @@ defineScenes({
 
   async 'list-sos'({ world, language, show }) {
     const { groupId, giulia, pierre } = await createAltaVia(world, { language })
+    giulia.platform.backgroundService.setBatteryRestrictions({ isOptimized: true })
+    await giulia.restart()
     await pierre.dispatch(startSos(groupId))
     await world.clock.advance(10_000)
     await show(giulia)

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import {
   AppHeader,
-  HeroCard,
+  EmblemCard,
   IconTile,
   InfoNote,
   Logo,
@@ -30,9 +30,8 @@ export function AboutScreen() {
 
   return (
     <Screen padded={false} header={<AppHeader title={t('common:about.title')} />}>
-      <HeroCard isWide>
+      <EmblemCard renderEmblem={(size) => <Logo variant="icon" size={size} />}>
         <View style={styles.identity}>
-          <Logo variant="icon" size={72} style={styles.logo} />
           <Text variant="headlineSmall">{t('common:appName')}</Text>
           <Text variant="bodySmall" color="onSurfaceVariant">
             {t('common:about.version', { version: config.appVersion })}
@@ -41,7 +40,7 @@ export function AboutScreen() {
         <Text color="onSurfaceVariant" align="center">
           {t('common:about.meaning')}
         </Text>
-      </HeroCard>
+      </EmblemCard>
       <View style={styles.sections}>
         <InfoNote tone="muted" icon="phone">
           {t('common:about.emergency')}
@@ -70,7 +69,7 @@ export function AboutScreen() {
 
 const createStyles = ({ spacing }) => ({
   identity: { alignItems: 'center' },
-  logo: { marginBottom: spacing(1) },
+
   sections: { gap: spacing(2), paddingHorizontal: 16 },
   observer: { gap: spacing(1), padding: 16 },
   observerHeading: { flexDirection: 'row', alignItems: 'center', gap: 12 },

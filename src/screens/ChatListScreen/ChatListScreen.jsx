@@ -1,13 +1,14 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectChatList } from '../../store/messages'
-import { BrandHeader, Button, Divider, EmptyState, Icon, Screen, Text, useIsCompact, useStyles } from '../../ui'
+import { BrandHeader, Button, Divider, EmptyState, Screen, useIsCompact } from '../../ui'
 import { ConnectivityStrip } from './components/ConnectivityStrip'
 import { GroupListItem } from './components/GroupListItem'
+import { ListFooter } from './components/ListFooter'
 import { ToolBar } from './components/ToolBar'
 
 // FlashList would otherwise keep the old first row in place when a group moves above it.
@@ -15,13 +16,13 @@ const KEEP_SCROLL_OFFSET = { disabled: true }
 
 export function ChatListScreen({ navigation }) {
   const { t } = useTranslation()
-  const styles = useStyles(createStyles)
+  const isCompact = useIsCompact()
   const chats = useSelector(selectChatList)
 
   return (
     <Screen header={<BrandHeader />} scrollable={false} hasBottomInset={false}>
       {chats.length === 0 ? (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
+        <ScrollView contentContainerStyle={[styles.emptyContent, !isCompact && styles.insetContent]}>
           <EmptyState
             illustration="emptyGroups"
             title={t('common:chatList.empty.title')}
@@ -49,7 +50,7 @@ export function ChatListScreen({ navigation }) {
           )}
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           ItemSeparatorComponent={RowDivider}
-          ListFooterComponent={EncryptionNote}
+          ListFooterComponent={ListFooter}
           contentContainerStyle={styles.listContent}
         />
       )}
@@ -63,30 +64,8 @@ function RowDivider() {
   return <Divider inset={useIsCompact() ? 72 : 88} />
 }
 
-function EncryptionNote() {
-  const { t } = useTranslation()
-  const styles = useStyles(createStyles)
-
-  return (
-    <View style={styles.note}>
-      <Icon name="lock-outline" size={16} color="onSurfaceVariant" />
-      <Text variant="bodySmall" color="onSurfaceVariant" style={styles.noteText}>
-        {t('common:chatList.encrypted')}
-      </Text>
-    </View>
-  )
-}
-
-const createStyles = ({ spacing }) => ({
-  emptyContent: { flexGrow: 1, paddingHorizontal: 16 },
-  listContent: { paddingTop: 6 },
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: spacing(3)
-  },
-  noteText: { flexShrink: 1 }
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  insetContent: { paddingHorizontal: 16 },
+  listContent: { paddingTop: 6 }
 })

@@ -8,13 +8,12 @@ import { createGroup } from '../../store/groups'
 import {
   AppHeader,
   Button,
+  EmblemCard,
   GroupAvatar,
-  HeroCard,
   IconTile,
   Screen,
   Text,
   TextField,
-  useIsCompact,
   useSingleFlight,
   useStyles,
   useValidatedText
@@ -24,7 +23,6 @@ export function CreateGroupScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
-  const isCompact = useIsCompact()
   const name = useValidatedText(validateGroupName)
 
   const [create, isCreating] = useSingleFlight(
@@ -50,8 +48,7 @@ export function CreateGroupScreen({ navigation }) {
         <Button icon="plus" label={t('common:createGroup.action')} isLoading={isCreating} onPress={handleSubmit} />
       }
     >
-      <HeroCard isWide>
-        <GroupAvatar name={name.value} size={isCompact ? 64 : 96} style={styles.avatar} />
+      <EmblemCard renderEmblem={(size) => <GroupAvatar name={name.value} size={size} />}>
         <TextField
           label={t('common:createGroup.nameLabel')}
           placeholder={t('common:createGroup.namePlaceholder')}
@@ -64,7 +61,7 @@ export function CreateGroupScreen({ navigation }) {
           onChangeText={name.setText}
           onSubmitEditing={handleSubmit}
         />
-      </HeroCard>
+      </EmblemCard>
       <View style={styles.facts}>
         {facts.map(({ icon, tone, text }) => (
           <View key={icon} style={styles.fact}>
@@ -80,7 +77,6 @@ export function CreateGroupScreen({ navigation }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  avatar: { alignSelf: 'center' },
   facts: { gap: spacing(2), paddingHorizontal: 24, paddingTop: spacing(1) },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   factText: { flex: 1 }

@@ -9,8 +9,8 @@ import {
   AppHeader,
   Button,
   ButtonRow,
+  EmblemCard,
   GroupAvatar,
-  HeroCard,
   InfoNote,
   ListRow,
   Screen,
@@ -38,10 +38,9 @@ export function GroupInfoScreen({ navigation, route }) {
 
   return (
     <Screen padded={false} header={<AppHeader title={t('common:groupInfo.title')} />}>
-      <HeroCard isWide>
-        <View style={styles.identity}>
-          <GroupAvatar groupId={groupId} name={group.name} size={isCompact ? 56 : 72} style={styles.avatar} />
-          <Text role="heading" variant="headlineSmall" align="center">
+      <EmblemCard renderEmblem={(size) => <GroupAvatar groupId={groupId} name={group.name} size={size} />}>
+        <View>
+          <Text role="heading" variant={isCompact ? 'titleLarge' : 'headlineSmall'} face="slabBold" align="center">
             {group.name}
           </Text>
           <Text color="onSurfaceVariant" align="center">
@@ -63,7 +62,7 @@ export function GroupInfoScreen({ navigation, route }) {
             onPress={() => navigation.navigate('GroupMap', { groupId })}
           />
         </ButtonRow>
-      </HeroCard>
+      </EmblemCard>
       <View style={styles.sections}>
         <RadioNotice groupId={groupId} />
         <SettingsSection>
@@ -88,7 +87,5 @@ export function GroupInfoScreen({ navigation, route }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  identity: { gap: 2 },
-  avatar: { alignSelf: 'center', marginBottom: spacing(1) },
   sections: { gap: spacing(2), paddingHorizontal: 16 }
 })

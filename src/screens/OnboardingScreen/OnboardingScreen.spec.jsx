@@ -70,6 +70,24 @@ test('the system prompt appears only after a tap on Allow', async () => {
   expect(phone.platform.permissions.requestedNames).toEqual(['location'])
 })
 
+test('finishing asks for a permission whose card was skipped', async () => {
+  await submitName('Giulia')
+
+  await world.press('Get started')
+
+  expect(phone.platform.permissions.requestedNames).toEqual(['location'])
+})
+
+test('finishing does not repeat a prompt that the user refused', async () => {
+  phone.platform.permissions.setPromptAnswer('location', 'denied')
+  await submitName('Giulia')
+  await world.press('Allow location')
+
+  await world.press('Get started')
+
+  expect(phone.platform.permissions.requestedNames).toEqual(['location'])
+})
+
 test('a blocked permission states the consequence and links to the system settings', async () => {
   phone.platform.permissions.setPromptAnswer('location', 'blocked')
   await submitName('Giulia')

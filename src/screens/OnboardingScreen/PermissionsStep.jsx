@@ -7,13 +7,23 @@ import { completeOnboarding } from '../../store/profile'
 import { AppHeader, Button, Screen, SegmentedChoice, Text, useSingleFlight } from '../../ui'
 import { PermissionCard } from './components/PermissionCard'
 import { QuestionCard } from './components/QuestionCard'
+import { usePermissionPrompt } from './usePermissionPrompt'
 
 export function PermissionsStep({ route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { displayName } = route.params
   const [statsConsent, setStatsConsent] = useState(false)
-  const [finish, isFinishing] = useSingleFlight(() => dispatch(completeOnboarding({ displayName, statsConsent })))
+  const location = usePermissionPrompt('location')
+  const notifications = usePermissionPrompt('notifications')
+
+  const [finish, isFinishing] = useSingleFlight(async () => {
+    // An SOS depends on both, so neither is left off merely because its card was skipped.
+    for (const prompt of [location, notifications]) {
+      if (prompt.isUnanswered) await prompt.ask()
+    }
+    await dispatch(completeOnboarding({ displayName, statsConsent }))
+  })
 
   return (
     <Screen
@@ -22,8 +32,8 @@ export function PermissionsStep({ route }) {
       }
       footer={<Button label={t('common:onboarding.finish')} isLoading={isFinishing} onPress={finish} />}
     >
-      <PermissionCard name="location" icon="map-marker-outline" />
-      <PermissionCard name="notifications" icon="bell-ring-outline" />
+      <PermissionCard prompt={location} icon="map-marker-outline" />
+      <PermissionCard prompt={notifications} icon="bell-ring-outline" />
       <QuestionCard
         icon="chart-box-outline"
         title={t('common:onboarding.statistics.title')}

@@ -6,13 +6,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { parseInvite } from '../../protocol/invite'
 import { validateDisplayName } from '../../protocol/names'
-import { Button, DisplayNameField, Illustration, Screen, Text, useStyles, useValidatedText, Wordmark } from '../../ui'
+import {
+  Button,
+  DisplayNameField,
+  Illustration,
+  Screen,
+  Text,
+  useIsCompact,
+  useStyles,
+  useValidatedText,
+  Wordmark
+} from '../../ui'
 import { LanguageChips } from './components/LanguageChips'
 
 export function WelcomeStep({ navigation, openedLink }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
+  const isCompact = useIsCompact()
   const name = useValidatedText(validateDisplayName)
   const inputRef = useRef(null)
   const invite = openedLink && parseInvite(openedLink).invite
@@ -24,8 +35,23 @@ export function WelcomeStep({ navigation, openedLink }) {
     )
   }
 
+  const noAccountNote = (
+    <Text variant="bodySmall" color="onSurfaceVariant" align="center">
+      {t('common:onboarding.noAccount')}
+    </Text>
+  )
+
   return (
-    <Screen padded={false} header={<View style={[styles.brand, { height: insets.top }]} />}>
+    <Screen
+      padded={false}
+      footer={
+        <>
+          <Button label={t('common:actions.continue')} onPress={handleContinue} />
+          {!isCompact && noAccountNote}
+        </>
+      }
+      header={<View style={[styles.brand, { height: insets.top }]} />}
+    >
       <View>
         <View style={[styles.brand, styles.intro]}>
           <Wordmark />
@@ -44,12 +70,7 @@ export function WelcomeStep({ navigation, openedLink }) {
           onChangeText={name.setText}
           onSubmitEditing={handleContinue}
         />
-        <View style={styles.actions}>
-          <Button label={t('common:actions.continue')} onPress={handleContinue} />
-          <Text variant="bodySmall" color="onSurfaceVariant" align="center">
-            {t('common:onboarding.noAccount')}
-          </Text>
-        </View>
+        {isCompact && noAccountNote}
       </View>
     </Screen>
   )
@@ -57,7 +78,6 @@ export function WelcomeStep({ navigation, openedLink }) {
 
 const createStyles = ({ colors, spacing }) => ({
   brand: { backgroundColor: colors.brand },
-  intro: { gap: 4, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
-  form: { flexGrow: 1, gap: spacing(2.5), paddingHorizontal: 16 },
-  actions: { gap: spacing(1), marginTop: 'auto', marginBottom: -spacing(1) }
+  intro: { gap: 4, paddingHorizontal: 24, paddingTop: 12, paddingBottom: 8 },
+  form: { gap: spacing(2.5), paddingHorizontal: 16 }
 })

@@ -5,7 +5,7 @@ import { deleteAllData } from '../../store/app'
 import { selectGroups } from '../../store/groups'
 import { selectSosSession } from '../../store/sos'
 import { selectIsTrackerConnected, selectTracker } from '../../store/tracker'
-import { ConfirmDialog, InfoNote, useSingleFlight } from '..'
+import { ConfirmDialog, InfoNote, useNotice, useSingleFlight } from '..'
 import { selectHasGroupRoute } from './selectHasGroupRoute'
 import { SosCancelNote } from './SosCancelNote'
 
@@ -15,12 +15,19 @@ const selectIsTrackerUnreachable = (state) => selectTracker(state) !== null && !
 export function DeleteDataDialog({ visible, onDismiss }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const showNotice = useNotice()
   const unreachableGroups = useSelector(selectUnreachableGroups, shallowEqual)
   const isTrackerUnreachable = useSelector(selectIsTrackerUnreachable)
   const sosSession = useSelector(selectSosSession)
-  const [deleteData, isDeleting] = useSingleFlight(() => dispatch(deleteAllData()), {
-    errorMessage: t('common:deleteData.failed')
-  })
+  const [deleteData, isDeleting] = useSingleFlight(
+    async () => {
+      const { isGroupInformed } = await dispatch(deleteAllData())
+      showNotice(isGroupInformed ? t('common:deleteData.done') : t('common:deleteData.doneUninformed'))
+    },
+    {
+      errorMessage: t('common:deleteData.failed')
+    }
+  )
 
   return (
     <ConfirmDialog

@@ -61,8 +61,14 @@ export function GroupListItem({ group, lastMessage, unreadCount, onPress }) {
         </View>
         <View style={styles.line}>
           <View style={styles.preview}>
+            {preview.stateIcon && <Icon name={preview.stateIcon} size={18} color={previewColor} />}
             {preview.prefix && (
-              <Text face="medium" color={previewColor} numberOfLines={1} style={styles.prefix}>
+              <Text
+                face="medium"
+                color={previewColor}
+                numberOfLines={1}
+                style={preview.stateIcon ? styles.stateLabel : styles.senderName}
+              >
                 {preview.prefix}
               </Text>
             )}
@@ -99,7 +105,8 @@ const createStyles = ({ colors, radii }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 24 },
   fill: { flex: 1 },
   preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  prefix: { maxWidth: '55%' },
+  stateLabel: { maxWidth: '85%' },
+  senderName: { maxWidth: '55%' },
   badge: {
     minWidth: 24,
     minHeight: 24,

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Icon, Text, Touchable, useAppTheme, useStyles } from '../../../ui'
+import { Icon, Text, Touchable, useAppTheme, useIsCompact, useStyles } from '../../../ui'
 
 const ACTIONS = [
   { key: 'create', icon: 'account-multiple-plus-outline', screen: 'CreateGroup' },
@@ -17,6 +17,7 @@ const ACTIONS = [
 export function ToolBar() {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isCompact = useIsCompact()
   const insets = useSafeAreaInsets()
   const { colors } = useAppTheme()
   const styles = useStyles(createStyles)
@@ -33,7 +34,7 @@ export function ToolBar() {
             accessibilityLargeContentTitle={label}
             rippleColor={colors.appBarRipple}
             onPress={() => navigation.navigate(screen)}
-            style={styles.action}
+            style={[styles.action, !isCompact && styles.equalAction]}
           >
             <Icon name={icon} size={26} color="onAppBar" />
             <Text variant="labelSmall" color="onAppBar" allowFontScaling={false} numberOfLines={1}>
@@ -48,6 +49,7 @@ export function ToolBar() {
 
 const createStyles = ({ colors, radii }) => ({
   bar: { flexDirection: 'row', paddingHorizontal: 4, backgroundColor: colors.appBar },
+  equalAction: { flexBasis: 0 },
   action: {
     flexGrow: 1,
     flexShrink: 1,

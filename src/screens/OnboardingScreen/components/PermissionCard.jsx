@@ -1,23 +1,17 @@
-import { useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Button, Icon, Text, usePermission, useStyles } from '../../../ui'
+import { Button, Icon, Text, useStyles } from '../../../ui'
 import { QuestionCard } from './QuestionCard'
 
-export function PermissionCard({ name, icon }) {
+/** `prompt` is the result of usePermissionPrompt. */
+export function PermissionCard({ prompt, icon }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { status, request, openSettings } = usePermission(name)
-  const [wasAsked, setWasAsked] = useState(false)
+  const { name, status, isUnanswered, ask, openSettings } = prompt
   const isBlocked = status === 'blocked' || status === 'unavailable'
-  const isRefused = isBlocked || (wasAsked && status === 'denied')
-
-  async function askPermission() {
-    await request()
-    setWasAsked(true)
-  }
+  const isRefused = isBlocked || (status === 'denied' && !isUnanswered)
 
   function renderControl() {
     if (status === 'granted') {
@@ -33,12 +27,7 @@ export function PermissionCard({ name, icon }) {
     if (isBlocked)
       return <Button variant="outlined" size="medium" label={t('common:actions.openSettings')} onPress={openSettings} />
     return (
-      <Button
-        variant="tonal"
-        size="medium"
-        label={t(`common:onboarding.permissionAction.${name}`)}
-        onPress={askPermission}
-      />
+      <Button variant="tonal" size="medium" label={t(`common:onboarding.permissionAction.${name}`)} onPress={ask} />
     )
   }
 
