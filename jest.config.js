@@ -11,7 +11,9 @@ const REACT_NATIVE_PACKAGES = [
   'immer',
   'react-redux',
   'react-error-boundary',
-  'standard-navigation'
+  'standard-navigation',
+  'supercluster',
+  'kdbush'
 ]
 
 const ignoreAllPackagesExcept = (names) => [`node_modules/(?!(${names.join('|')}))`]

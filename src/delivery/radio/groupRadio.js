@@ -17,7 +17,9 @@ export function createGroupRadio(context, queue, group) {
   async function handlePrivatePacket(packet, hopCount) {
     const frame = decodeFrame(packet.payload)
     if (!frame || frame.senderId === group.memberId) return
-    const messages = await update((transaction) => receiveFrame(transaction, frame, packet.receivedAt))
+    const messages = await update((transaction) =>
+      receiveFrame(transaction, frame, { receivedAt: packet.receivedAt, readCachedWindow: sync.readWindow })
+    )
     if (!messages) return
     messages.forEach((message) => sync.handleMessage(message, hopCount))
     await sync.handleFrame(frame, hopCount)

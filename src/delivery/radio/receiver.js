@@ -94,7 +94,7 @@ function listProofs({ senderId, records }) {
 }
 
 /** Stores a private-port frame. Returns its messages, each as `{ id, isNew, payload }`. */
-export async function receiveFrame(transaction, frame, receivedAt) {
+export async function receiveFrame(transaction, frame, { receivedAt, readCachedWindow }) {
   const { query, group, now } = transaction
   const messages = []
   for (const { type, payload } of frame.records.filter((record) => record.payload)) {
@@ -108,7 +108,8 @@ export async function receiveFrame(transaction, frame, receivedAt) {
 
   const proofs = listProofs(frame).filter(({ memberId }) => memberId !== group.memberId)
   if (proofs.length === 0) return messages
-  const syncMessages = await readSyncWindow(query, group.id, now)
+  const hasNewMessage = messages.some(({ isNew }) => isNew)
+  const syncMessages = await (hasNewMessage ? readSyncWindow(query, group.id, now) : readCachedWindow(query))
   for (const { memberId, ...statement } of proofs) {
     const messageIds = findNewlyProven(syncMessages, memberId, statement).map(({ id }) => id)
     await ingestRadioReceipts(transaction, memberId, messageIds)

@@ -54,13 +54,14 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
     return packetId
   }
 
-  async function beginAttempt({ query, now }, { id, textCopyCount }) {
+  async function beginAttempt({ query, now, changedIds }, { id, textCopyCount }) {
     const payload = await readRadioPayload(query, id)
     if (!payload) return null
     const [message] = await readMessagesById(query, [id])
     const members = selectMembers(store.getState(), group.id)
     if (!needsRadioCopy(message, members, now) || (textCopyCount > 0 && !needsSecondTextCopy(message, members))) {
       await removeFromRadioQueue(query, [id])
+      changedIds.add(id)
       return null
     }
     // Companions have seen a companion's text, or should not get it back from a member.
@@ -113,7 +114,10 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
     if (excessEntries.size === 0) return entries
 
     const excessIds = [...excessEntries].map(({ id }) => id)
-    await update(({ query }) => removeFromRadioQueue(query, excessIds))
+    await update(async ({ query, changedIds }) => {
+      await removeFromRadioQueue(query, excessIds)
+      excessIds.forEach((id) => changedIds.add(id))
+    })
     excessIds.forEach((id) => queue.remove(getJobKey(id)))
     return entries.filter((entry) => !excessEntries.has(entry))
   }

@@ -9,6 +9,8 @@ const EMPTY_SUMMARY = { lastMessage: null, unreadCount: 0 }
 /** Other members' messages, `{ groupId, messages }`, after their first ingestion has been committed. */
 export const messagesArrived = createAction('messages/messagesArrived')
 
+const findFirstUnreadId = (rows) => rows.find(({ isUnread }) => isUnread)?.id ?? null
+
 function storeRows(state, rows) {
   rows.forEach((row) => (state.byId[row.id] = row))
   return rows.map(({ id }) => id)
@@ -38,12 +40,15 @@ const messagesSlice = createSlice({
   initialState: { summaries: {}, chats: {}, byId: {} },
   reducers: {
     messagesChanged(state, { payload: { groupId, summary, rows = [], removedIds = [] } }) {
+      const chat = state.chats[groupId]
+      if (chat) updateChat(state, chat, { rows, removedIds })
+      // Messages that arrive while the phone is locked on this chat move its unread marker.
+      if (chat && !state.summaries[groupId]?.unreadCount)
+        chat.firstUnreadId = findFirstUnreadId(rows) ?? chat.firstUnreadId
       state.summaries[groupId] = summary
-      if (state.chats[groupId]) updateChat(state, state.chats[groupId], { rows, removedIds })
     },
     chatLoaded(state, { payload: { groupId, rows, hasOlder } }) {
-      const firstUnreadId = rows.find(({ isUnread }) => isUnread)?.id ?? null
-      state.chats[groupId] = { messageIds: storeRows(state, rows), hasOlder, firstUnreadId }
+      state.chats[groupId] = { messageIds: storeRows(state, rows), hasOlder, firstUnreadId: findFirstUnreadId(rows) }
     },
     olderMessagesLoaded(state, { payload: { groupId, beforeId, rows, hasOlder } }) {
       const chat = state.chats[groupId]

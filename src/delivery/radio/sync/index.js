@@ -2,7 +2,6 @@ import { includesCounter } from '../../../protocol/counterRanges'
 import { decodeRadioMessageId } from '../../../protocol/identifiers'
 import { canAnswerReceiptRequest, findDeliverable, findGap, hasTracker } from '../../../protocol/radioRules'
 import { selectHasInternet } from '../../../store/connectivity'
-import { readSyncWindow } from '../../../store/db/syncWindow'
 import { selectAllMembers, selectMember, selectMembers } from '../../../store/members'
 import { createFrameBatcher } from '../frameBatcher'
 import { PRIORITIES } from '../transmitQueue'
@@ -24,6 +23,7 @@ import {
   SHARED_ANSWER_DELAY,
   SOS_RECEIPT_DELAY
 } from './timing'
+import { createWindowCache } from './windowCache'
 
 /**
  * One group's radio sync: receipts, and the repair of missed messages. An answer is allowed as many hops as
@@ -33,11 +33,12 @@ export function createRadioSync(context, queue, group) {
   const { platform, store, database } = context
   const { clock, crypto } = platform
   const requestCounts = new Map()
+  const windowCache = createWindowCache(clock, group.id)
 
   const getMember = (memberId) => selectMember(store.getState(), group.id, memberId)
   const getMembers = () => selectMembers(store.getState(), group.id)
   const loadState = async () => ({
-    messages: await readSyncWindow(database.query, group.id, clock.now()),
+    messages: await windowCache.read(database.query),
     members: selectAllMembers(store.getState(), group.id)
   })
   const createBatcher = (priority) => createFrameBatcher({ crypto, queue, group, priority, loadState })
@@ -154,7 +155,11 @@ export function createRadioSync(context, queue, group) {
     handleMessage,
     handleFrame,
     handleNodeHeard,
-    handleMessagesChanged: prober.handleMessagesChanged,
+    handleMessagesChanged() {
+      windowCache.clear()
+      prober.handleMessagesChanged()
+    },
+    readWindow: windowCache.read,
     setEnabled: prober.setEnabled,
     stop: prober.stop
   }
