@@ -113,6 +113,8 @@ defineScenes({
     await capture('confirm')
     await press(t('sos:active.cancel'))
     await clock.advance(MINUTE_MS)
+    await capture('cancelled')
+    await press(t('common:actions.done'))
   },
 
   async 'sos-no-route'(tools) {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 
-import { usePreventRemove } from '@react-navigation/native'
+import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -47,7 +47,7 @@ export function ContactForm({ contact, onClose }) {
   const phoneError = hasSubmitted && !isSaving && result.phone.error
 
   const handleBack = () => (hasChanges ? setIsConfirmingDiscard(true) : onClose())
-  useBackHandler(true, handleBack)
+  useBackHandler(useIsFocused(), handleBack)
   usePreventRemove(hasChanges, handleBack)
 
   return (

@@ -67,7 +67,7 @@ export function AlertPosition({ position, name, now, isOld, isBelowHeading }) {
 
 const createStyles = ({ spacing }) => ({
   joinedSection: { marginTop: -spacing(1.5) },
-  map: { height: 240, marginHorizontal: -16 },
+  map: { height: 228, marginHorizontal: -16 },
   card: { gap: spacing(1), marginTop: -CARD_OVERLAP, paddingVertical: spacing(1.5) },
   direction: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1 }

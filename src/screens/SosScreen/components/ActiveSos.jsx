@@ -21,7 +21,11 @@ export function ActiveSos({ session }) {
   const connectivity = useSelector((state) => selectGroupConnectivity(state, session.groupId))
   const isRadioPaused = useSelector(selectRadioWaitReason) === 'dutyCycle'
   const { lastMessage, unreadCount } = useSelector((state) => selectChatSummary(state, session.groupId))
-  const hasUnreadMessage = unreadCount > 0 && !lastMessage.isOwn
+  const hasUnreadMessage = unreadCount > 0 && !lastMessage.isOwn && lastMessage.kind !== 'sos'
+
+  // While the SOS cannot leave, an SMS may still get through, so its button comes before the position.
+  const isBlocked = !connectivity.internet && (!connectivity.radio || isRadioPaused)
+  const positionCard = <OwnPositionCard title={t('sos:position.own')} isBrief />
 
   return (
     <>
@@ -39,11 +43,12 @@ export function ActiveSos({ session }) {
       {alert && <ReachCard message={alert.message} />}
       {alert && <ReplyList alert={alert} />}
       {hasUnreadMessage && <UnreadMessagesLink groupId={session.groupId} />}
-      <OwnPositionCard title={t('sos:position.own')} isBrief />
+      {!isBlocked && positionCard}
       <View style={styles.actions}>
         <TextContactsButton />
         <CancelSosButton />
       </View>
+      {isBlocked && positionCard}
       <ChecklistLink />
     </>
   )

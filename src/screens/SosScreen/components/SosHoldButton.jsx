@@ -60,7 +60,7 @@ export function SosHoldButton({ groupName, onSend }) {
     // A cold or shaking thumb may wander over the whole disc, and a new fix can move the disc.
     maxDistance: DISC_SIZE,
     shouldCancelWhenOutside: false,
-    runOnJS: true,
+    disableReanimated: true,
     onBegin: () => setIsHeld(true),
     onActivate: handleSend,
     onFinalize: () => setIsHeld(false)
