@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native'
 
 /**
  * A terrain map with no tiles, for tests; see GoogleTerrainMap for the props. It clusters the markers that share a
- * position. The component carries the controls: `finishLoading()`, `dragTo(bounds)`, `getBounds()`,
- * `listRectangles()` and `isMounted()`.
+ * position. The component carries the controls: `finishLoading()`, `startDrag()`, `dragTo(bounds)`,
+ * `getBounds()`, `listRectangles()` and `isMounted()`.
  */
 export function createFakeTerrainMap() {
   let mountedProps = null
@@ -45,6 +45,7 @@ export function createFakeTerrainMap() {
 
   return Object.assign(FakeTerrainMap, {
     finishLoading: () => mountedProps.onLoad(),
+    startDrag: () => mountedProps.onGestureStart(),
     dragTo: (newBounds) => moveTo(newBounds, true),
     getBounds: () => bounds,
     listRectangles: () => mountedProps.rectangles.map((rectangle) => rectangle.bounds),

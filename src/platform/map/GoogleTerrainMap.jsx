@@ -15,7 +15,8 @@ const CLUSTER_RADIUS = 72
  * Google's terrain map. Mounting it in a build that has no Maps key crashes the app.
  *
  * Bounds are `{ north, west, south, east }`. A symbol is `{ content, contentKey, accessibilityLabel }`.
- * - `ref.showBounds(bounds)` moves the camera; `onBoundsChange(bounds, { isGesture })` follows every move.
+ * - `ref.showBounds(bounds)` moves the camera; `onBoundsChange(bounds, { isGesture })` follows every move, and
+ *   `onGestureStart()` precedes one that the user makes.
  * - `markers`: `{ id, position, isClustered, ...symbol }`. `getClusterSymbol(ids)` returns a cluster's symbol.
  * - `rectangles`: `{ id, bounds, fillColor, strokeColor }`. `circles`: `{ id, position, radius, fillColor }`.
  * - `line`: `{ positions, color }` or null.
@@ -24,6 +25,8 @@ const CLUSTER_RADIUS = 72
 export function GoogleTerrainMap({
   ref,
   initialBounds,
+  minZoom,
+  maxZoom,
   markers,
   markerAnchor,
   getClusterSymbol,
@@ -33,6 +36,7 @@ export function GoogleTerrainMap({
   isDark,
   onMarkerPress,
   onClusterPress,
+  onGestureStart,
   onBoundsChange,
   onLoad,
   style
@@ -79,6 +83,8 @@ export function GoogleTerrainMap({
       mapType="terrain"
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       initialRegion={toRegion(initialBounds)}
+      minZoomLevel={minZoom}
+      maxZoomLevel={maxZoom}
       radius={CLUSTER_RADIUS}
       renderCluster={renderCluster}
       animationEnabled={false}
@@ -91,6 +97,7 @@ export function GoogleTerrainMap({
       showsMyLocationButton={false}
       onMapReady={handleMapReady}
       onMapLoaded={() => onLoad()}
+      onRegionChangeStart={(region, { isGesture }) => isGesture && onGestureStart()}
       onRegionChangeComplete={(region, { isGesture }) => onBoundsChange(toBounds(region), { isGesture })}
     >
       {/* The library clusters the direct children that have `coordinate`, unless `cluster` is false. */}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native'
+
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -16,11 +18,17 @@ export function NodeMapScreen({ navigation }) {
 
   if (areNodesLoaded && nodes.length === 0 && !isPaired) {
     return (
-      <Screen header={<AppHeader title={t('maps:nodes.title')} />} padded={false}>
+      <Screen
+        header={<AppHeader title={t('maps:nodes.title')} />}
+        padded={false}
+        footer={<Button label={t('maps:nodes.noTracker.pair')} onPress={() => navigation.navigate('TrackerPairing')} />}
+      >
         <Illustration name="tracker" />
-        <EmptyState title={t('maps:nodes.noTracker.title')} message={t('maps:nodes.noTracker.message')}>
-          <Button label={t('maps:nodes.noTracker.pair')} onPress={() => navigation.navigate('TrackerPairing')} />
-        </EmptyState>
+        <EmptyState
+          title={t('maps:nodes.noTracker.title')}
+          message={t('maps:nodes.noTracker.message')}
+          style={styles.message}
+        />
       </Screen>
     )
   }
@@ -35,3 +43,5 @@ export function NodeMapScreen({ navigation }) {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ message: { flexGrow: 0 } })

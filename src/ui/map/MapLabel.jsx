@@ -10,18 +10,18 @@ import { LABEL_PADDING } from './layout/scene'
 export const MAX_MAP_FONT_SCALE = 1.15
 
 /** When the label is too narrow, `title` is shortened and `detail` is not. */
-export const MapLabel = memo(function MapLabel({ title, detail, separator = ' · ', style }) {
+export const MapLabel = memo(function MapLabel({ title, detail, separator = ' · ', isStacked = false, style }) {
   const styles = useStyles(createStyles)
   const textProps = { variant: 'bodySmall', numberOfLines: 1, maxFontSizeMultiplier: MAX_MAP_FONT_SCALE }
 
   return (
-    <View style={[styles.label, style]}>
+    <View style={[styles.label, isStacked && styles.stacked, style]}>
       <Text {...textProps} face="medium" style={styles.title}>
         {title}
       </Text>
       {Boolean(detail) && (
         <Text {...textProps} color="onSurfaceVariant" style={styles.detail}>
-          {separator.replaceAll(' ', '\u00A0') + detail}
+          {isStacked ? detail : separator.replaceAll(' ', '\u00A0') + detail}
         </Text>
       )}
     </View>
@@ -40,6 +40,7 @@ const createStyles = ({ colors, radii }) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.18)'
   },
-  title: { flexShrink: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'center' },
+  title: { flexShrink: 1, maxWidth: '100%' },
   detail: { flexShrink: 0 }
 })

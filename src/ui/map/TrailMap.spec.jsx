@@ -184,6 +184,16 @@ describe('in a build with a Maps key', () => {
     expect((east + west) / 2).toBeCloseTo(OWN_POSITION.lon, 6)
   })
 
+  it('does not move the terrain map when a fix arrives during a drag', async () => {
+    await showTerrain()
+    const bounds = TerrainMap.getBounds()
+
+    await world.run(TerrainMap.startDrag)
+    await world.run(() => phone.platform.location.setPosition({ ...OWN_POSITION, lat: 46.48 }))
+
+    expect(TerrainMap.getBounds()).toEqual(bounds)
+  })
+
   it('shows the grid map offline in an area that was never viewed', async () => {
     await showTerrain({ hasInternet: false })
 

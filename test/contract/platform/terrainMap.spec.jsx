@@ -41,6 +41,7 @@ function createGoogleDriver() {
     TerrainMap: createTerrainMap(),
     finishMounting: () => getNativeProps().onMapReady(),
     finishLoading: () => getNativeProps().onMapLoaded({ nativeEvent: null }),
+    startDrag: () => getNativeProps().onRegionChangeStart(toRegion(BOUNDS), { isGesture: true }),
     dragTo: (bounds) => getNativeProps().onRegionChangeComplete(toRegion(bounds), { isGesture: true }),
     listRectangles: () =>
       screen.UNSAFE_queryAllByType(Polygon).map(({ props: { coordinates } }) => ({
@@ -71,6 +72,7 @@ function renderMap({ TerrainMap }, overrides) {
     getClusterSymbol: (ids) => createSymbol([...ids].sort().join('+')),
     onMarkerPress: jest.fn(),
     onClusterPress: jest.fn(),
+    onGestureStart: jest.fn(),
     onBoundsChange: jest.fn(),
     onLoad: jest.fn(),
     ...overrides
@@ -103,6 +105,15 @@ describe.each([
     renderMap(createDriver(), { markers: [createMarker('lena', HUT), createMarker('sos', HUT, false)] })
 
     expect(screen.getByLabelText('sos')).toBeOnTheScreen()
+  })
+
+  it('reports the start of a drag', () => {
+    const driver = createDriver()
+    const props = renderMap(driver)
+
+    driver.startDrag()
+
+    expect(props.onGestureStart).toHaveBeenCalledTimes(1)
   })
 
   it('reports a drag as a gesture', () => {

@@ -23,16 +23,6 @@ export function SharingSheet({ groupId, permission, visible, onDismiss }) {
 
   return (
     <BottomSheet visible={visible} title={t('maps:sharing.title')} onDismiss={onDismiss}>
-      <Text color="onSurfaceVariant">{t('maps:sharing.explanation')}</Text>
-      <SegmentedChoice
-        label={t('maps:sharing.duration')}
-        options={SHARING_DURATIONS_MS.map((value) => ({
-          value,
-          label: t('maps:sharing.hours', { hours: value / HOUR_MS })
-        }))}
-        value={durationMs}
-        onChange={setDurationMs}
-      />
       {isRefused && permission.status !== 'granted' ? (
         <InfoNote
           tone="error"
@@ -42,8 +32,18 @@ export function SharingSheet({ groupId, permission, visible, onDismiss }) {
           {t('maps:sharing.needsPermission')}
         </InfoNote>
       ) : (
-        <InfoNote icon="web">{t('maps:sharing.limits')}</InfoNote>
+        <Text color="onSurfaceVariant">{t('maps:sharing.explanation')}</Text>
       )}
+      <SegmentedChoice
+        label={t('maps:sharing.duration')}
+        options={SHARING_DURATIONS_MS.map((value) => ({
+          value,
+          label: t('maps:sharing.hours', { hours: value / HOUR_MS })
+        }))}
+        value={durationMs}
+        onChange={setDurationMs}
+      />
+      <InfoNote icon="web">{t('maps:sharing.limits')}</InfoNote>
       <Button icon="map-marker-radius" label={t('maps:sharing.start')} isLoading={isStarting} onPress={start} />
     </BottomSheet>
   )

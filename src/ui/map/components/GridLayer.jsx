@@ -88,9 +88,9 @@ export function GridLayer({
             )}
             <Annotations annotations={annotations} />
           </Svg>
-          {labels.map(({ id, title, detail, box }) => (
+          {labels.map(({ id, box, ...text }) => (
             <View key={id} style={[styles.item, box]}>
-              <MapLabel title={title} detail={detail} />
+              <MapLabel {...text} />
             </View>
           ))}
         </View>

@@ -8,7 +8,7 @@ import { useAppTheme } from '../../../styles'
 import { usePlatform } from '../..'
 import { getMarkerColor, withOpacity } from '../colors'
 import { useMapTexts } from '../hooks/useMapTexts'
-import { getBounds, getCameraForBounds } from '../layout/camera'
+import { getBounds, getCameraForBounds, MAX_ZOOM, MIN_ZOOM } from '../layout/camera'
 import { getCellCoverage, listViewedQuadkeys } from '../layout/cells'
 import { createCluster } from '../layout/clusters'
 import { getAccuracyRadius } from '../layout/scene'
@@ -106,6 +106,8 @@ export function TerrainLayer({
       ref={mapRef}
       style={{ width, height }}
       initialBounds={getBounds(viewport)}
+      minZoom={MIN_ZOOM}
+      maxZoom={MAX_ZOOM}
       isDark={dark}
       markerAnchor={MARKER_ANCHOR}
       markers={allMarkers.map((marker) => ({
@@ -136,6 +138,8 @@ export function TerrainLayer({
       }
       onMarkerPress={(id) => handlePress([id])}
       onClusterPress={handlePress}
+      // Fixing the camera keeps a new position from moving the map under the user's finger.
+      onGestureStart={() => setCamera((currentCamera) => currentCamera)}
       onBoundsChange={handleBoundsChange}
       onLoad={layer.handleTilesLoaded}
     />

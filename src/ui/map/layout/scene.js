@@ -19,11 +19,12 @@ const RING_LABEL_BEARINGS = [45, 315, 135, 225, 0, 180, 90, 270]
 // A smaller accuracy circle would be hidden by its symbol.
 const MIN_ACCURACY_RADIUS = 14
 
-function getLabelSize({ title, detail }, fontScale) {
-  const textWidth = estimateTextWidth(detail ? `${title} · ${detail}` : title, LABEL_FONT_SIZE * fontScale)
+function getLabelSize({ title, detail, isStacked }, fontScale) {
+  const lines = isStacked ? [title, detail] : [[title, detail].filter(Boolean).join(' · ')]
+  const textWidth = Math.max(...lines.map((line) => estimateTextWidth(line, LABEL_FONT_SIZE * fontScale)))
   return {
     width: Math.min(MAX_LABEL_WIDTH * fontScale, textWidth + 2 * LABEL_PADDING.x + 2),
-    height: LABEL_LINE_HEIGHT * fontScale + 2 * LABEL_PADDING.y + 2
+    height: lines.length * LABEL_LINE_HEIGHT * fontScale + 2 * LABEL_PADDING.y + 2
   }
 }
 

@@ -13,7 +13,7 @@ export const getSymbolKind = ({ markers }) => (markers.length > 1 ? 'cluster' : 
 /** An SOS and the selected marker are never part of a cluster. */
 export const isMarkerPinned = (marker, selectedId) => marker.kind === 'sos' || marker.id === selectedId
 
-/** The texts `{ title, detail }` that can label `cluster`, most informative first. */
+/** The texts `{ title, detail, isStacked }` that can label a cluster, in order of preference. */
 export function listLabelTexts({ markers }) {
   const [first] = markers
   // A node's symbol shows its name.
@@ -24,5 +24,6 @@ export function listLabelTexts({ markers }) {
     markers.length > MAX_NAMED_MEMBER_COUNT
       ? `${first.name} +${markers.length - 1}`
       : markers.map((marker) => marker.name).join(', ')
-  return oldest.detail ? [{ title, detail: oldest.detail }, { title }] : [{ title }]
+  const { detail } = oldest
+  return detail ? [{ title, detail }, { title, detail, isStacked: true }, { title }] : [{ title }]
 }
