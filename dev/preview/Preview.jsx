@@ -23,8 +23,12 @@ export function Preview({ world }) {
         <PhoneColumn key={phone.label} phone={phone} mesh={world.mesh} />
       ))}
       <aside className="side">
+        <section>
+          <h2>Try it</h2>
+          <p>Create a group on one phone. On the other, open Join and press “Scan QR code” under it.</p>
+          <button onClick={addPhone}>Add a phone</button>
+        </section>
         <CompanionPanel mesh={world.mesh} />
-        <button onClick={addPhone}>Add a phone</button>
       </aside>
     </>
   )

@@ -1,14 +1,15 @@
 import { createFakeCamera } from '../fakes/camera'
+import { createFakeClipboard } from '../fakes/clipboard'
 import { createFakeCrypto } from '../fakes/crypto'
 import { SAMPLE_POSITIONS } from '../sampleData'
 
-/** A fresh install on the Alta Via 1, beside a factory-fresh tracker. It shares the browser's clipboard. */
+const OWN_TRACKER_RSSI = -45
+const clipboard = createFakeClipboard()
+
+/** A fresh install on the Alta Via 1, beside a factory-fresh tracker. All phones share one clipboard. */
 export async function addPreviewPhone(world, index) {
   const camera = createFakeCamera()
-  const clipboard = {
-    getText: () => navigator.clipboard.readText(),
-    setText: (text) => navigator.clipboard.writeText(text)
-  }
+
   // Unseeded, because the real server remembers the identifiers of earlier page loads.
   const phone = await world.addPhone({
     adapters: { crypto: createFakeCrypto(), clipboard, QrScanner: camera.QrScanner }
@@ -17,6 +18,7 @@ export async function addPreviewPhone(world, index) {
   let position = positions[index % positions.length]
   const tracker = world.mesh.addTracker({ position })
 
+  phone.platform.ble.setRssi(tracker, OWN_TRACKER_RSSI)
   phone.platform.location.setPosition(position)
   for (const name of ['location', 'notifications']) phone.platform.permissions.setStatus(name, 'denied')
 

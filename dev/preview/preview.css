@@ -30,7 +30,7 @@ body {
 }
 .side {
   display: grid;
-  gap: 12px;
+  gap: 32px;
   width: 260px;
 }
 .controls {
@@ -39,6 +39,17 @@ body {
   align-items: center;
   gap: 6px 10px;
   margin-top: 12px;
+}
+:is(.controls, .side) button {
+  padding: 5px 12px;
+  border: 1px solid #8b9388;
+  border-radius: 16px;
+  background: light-dark(#fffdf8, #1b221d);
+  font: inherit;
+  cursor: pointer;
+}
+.controls input {
+  accent-color: light-dark(#1b4d3a, #9ad8b2);
 }
 .controls output {
   width: 100%;

@@ -1,3 +1,4 @@
+import { findInaccessibleControls } from './findInaccessibleControls.mjs'
 import { STEPS } from './steps.mjs'
 
 const STEP_TIMEOUT_MS = 15_000
@@ -17,7 +18,8 @@ async function openScenePage({ browser, metroOrigin, bundle, variant }) {
 
 /**
  * Runs the scenes of `bundle` for which `isSelected(name)` holds, in one variant, and writes their images to
- * `directory`. Resolves with `{ imagePaths, problems }`; an exception or a console error in the app is a problem.
+ * `directory`. Resolves with `{ imagePaths, problems }`; exceptions, console errors and inaccessible controls
+ * are problems.
  */
 export async function runScenes({ directory, isSelected, ...pageOptions }) {
   const page = await openScenePage(pageOptions)
@@ -29,11 +31,12 @@ export async function runScenes({ directory, isSelected, ...pageOptions }) {
   page.on('pageerror', (error) => reportProblem(error.stack ?? error.message))
   page.on('console', (message) => message.type() === 'error' && reportProblem(message.text()))
 
-  await page.exposeFunction('performStep', (step) => {
+  await page.exposeFunction('performStep', async (step) => {
     if (step.type !== 'capture') return STEPS[step.type](page, step)
     const path = `${directory}/${[sceneName, step.state].filter(Boolean).join('--')}.png`
     imagePaths.push(path)
-    return STEPS.capture(page, { path })
+    await STEPS.capture(page, { path })
+    for (const problem of await page.evaluate(findInaccessibleControls)) reportProblem(problem)
   })
 
   for (sceneName of (await page.evaluate(() => window.sceneNames)).filter(isSelected)) {

@@ -71,7 +71,8 @@ export function createFormatter({ t, language, clock }) {
     const roundedMeters = meters < 100 ? Math.round(meters) : Math.round(meters / 10) * 10
     if (roundedMeters < 1000) return `${formatNumber(roundedMeters)} m`
     const kilometers = Math.round(meters / 100) / 10
-    return `${formatNumber(kilometers, kilometers < 10 ? 1 : 0)} km`
+    const hasFraction = kilometers < 10 && !Number.isInteger(kilometers)
+    return `${formatNumber(kilometers, hasFraction ? 1 : 0)} km`
   }
 
   function formatCompassPoint(point) {

@@ -47,7 +47,7 @@ test.each([
 test.each([
   ['en', 42.4, '42 m'],
   ['en', 637, '640 m'],
-  ['en', 996, '1.0 km'],
+  ['en', 996, '1 km'],
   ['de', 1234, '1,2 km'],
   ['en', 9960, '10 km']
 ])('in %s, %f m is "%s"', (language, meters, expected) => {

@@ -15,7 +15,7 @@ export function EmptyState({ illustration, icon, tone, title, message, style, ch
     <View style={[styles.container, style]}>
       <View style={isCompact ? styles.compactPicture : styles.picture}>
         {illustration && <Illustration name={illustration} width={isCompact ? 112 : 280} />}
-        {icon && !isCompact && <Illustration name="emptyGroups" width={220} style={styles.landscape} />}
+        {icon && !isCompact && <Illustration name="landscape" width={220} style={styles.landscape} />}
         {icon && (
           <View style={!isCompact && styles.ring}>
             <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 72} />
@@ -26,7 +26,12 @@ export function EmptyState({ illustration, icon, tone, title, message, style, ch
         {title}
       </Text>
       {message && (
-        <Text variant={isCompact ? 'bodyMedium' : 'bodyLarge'} color="onSurfaceVariant" align="center">
+        <Text
+          variant={isCompact ? 'bodyMedium' : 'bodyLarge'}
+          color="onSurfaceVariant"
+          align="center"
+          style={styles.message}
+        >
           {message}
         </Text>
       )}
@@ -41,6 +46,7 @@ const createStyles = ({ colors, spacing }) => ({
   compactPicture: { alignItems: 'center' },
   landscape: { marginBottom: -56 },
   ring: { marginBottom: -8, padding: 5, borderRadius: 29, backgroundColor: colors.background },
+  message: { alignSelf: 'center', maxWidth: 326 },
   actions: { gap: spacing(1.5), marginTop: spacing(2) },
   compactActions: { gap: 8, marginTop: 8 }
 })

@@ -6,6 +6,7 @@ import { useAppTheme } from '../styles'
 import { CyclingArtwork } from './artwork/CyclingArtwork'
 import { EmptyGroupsArtwork } from './artwork/EmptyGroupsArtwork'
 import { InviteArtwork } from './artwork/InviteArtwork'
+import { LandscapeArtwork } from './artwork/LandscapeArtwork'
 import { PanoramaArtwork } from './artwork/PanoramaArtwork'
 import { TrackerArtwork } from './artwork/TrackerArtwork'
 import { WalkingArtwork } from './artwork/WalkingArtwork'
@@ -16,6 +17,7 @@ const ILLUSTRATIONS = {
   welcome: { Artwork: WelcomeArtwork, viewBox: [0, 160, 390, 238] },
   emptyGroups: { Artwork: EmptyGroupsArtwork, viewBox: [0, 0, 280, 220] },
   invite: { Artwork: InviteArtwork, viewBox: [0, 0, 390, 215] },
+  landscape: { Artwork: LandscapeArtwork, viewBox: [0, 0, 280, 220] },
   panorama: { Artwork: PanoramaArtwork, viewBox: [0, 0, 390, 170] },
   tracker: { Artwork: TrackerArtwork, viewBox: [0, 0, 390, 175] },
   walking: { Artwork: WalkingArtwork, viewBox: [0, 0, 104, 124] },

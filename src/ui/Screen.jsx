@@ -28,6 +28,9 @@ export function Screen({
   const insets = useSafeAreaInsets()
   const { sosBanner, storageBanner } = useContext(ScreenBannerContext)
   const [footerHeight, setFooterHeight] = useState(0)
+  const [viewportHeight, setViewportHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
+  const isOverflowing = contentHeight > viewportHeight + 1
   const contentInset = hasBottomInset && !footer ? insets.bottom : 0
 
   const topBars = (
@@ -40,7 +43,7 @@ export function Screen({
   const footerBar = footer && (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 8) + 8 }]}
+      style={[styles.footer, isOverflowing && styles.dividedFooter, { paddingBottom: Math.max(insets.bottom, 8) + 8 }]}
     >
       {footer}
     </View>
@@ -62,12 +65,14 @@ export function Screen({
       {topBars}
       <KeyboardAwareScrollView
         ref={scrollRef}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
         contentContainerStyle={styles.scrollContent}
       >
         <View
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
           style={[styles.content, padded && styles.padded, { paddingBottom: contentInset + spacing(2) }, contentStyle]}
         >
           {children}
@@ -84,5 +89,13 @@ const createStyles = ({ colors, spacing }) => ({
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing(2) },
   padded: { paddingHorizontal: 16, paddingTop: spacing(2) },
-  footer: { gap: spacing(1), paddingHorizontal: 16, paddingTop: 8, backgroundColor: colors.background }
+  footer: {
+    gap: spacing(1),
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderColor: colors.background,
+    backgroundColor: colors.background
+  },
+  dividedFooter: { borderColor: colors.outlineVariant }
 })

@@ -34,7 +34,7 @@ export function SegmentedChoice({ label, options, value, onChange, style }) {
   )
 }
 
-const createStyles = ({ colors, radii }) => ({
+const createStyles = ({ colors, fontScale, radii }) => ({
   group: {
     flexDirection: 'row',
     borderWidth: 1,
@@ -50,7 +50,7 @@ const createStyles = ({ colors, radii }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: 96,
+    flexBasis: 112 * fontScale,
     minHeight: 48,
     paddingHorizontal: 12
   },

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
@@ -9,8 +9,10 @@ import { BrandHeader, Button, Divider, EmptyState, Screen, useIsCompact } from '
 import { ConnectivityStrip } from './components/ConnectivityStrip'
 import { GroupListItem } from './components/GroupListItem'
 import { ListFooter } from './components/ListFooter'
+import { RidgeBackdrop } from './components/RidgeBackdrop'
 import { ToolBar } from './components/ToolBar'
 
+const MAX_SHORT_LIST_LENGTH = 3
 // FlashList would otherwise keep the old first row in place when a group moves above it.
 const KEEP_SCROLL_OFFSET = { disabled: true }
 
@@ -42,17 +44,20 @@ export function ChatListScreen({ navigation }) {
           </EmptyState>
         </ScrollView>
       ) : (
-        <FlashList
-          data={chats}
-          keyExtractor={({ group }) => group.id}
-          renderItem={({ item }) => (
-            <GroupListItem {...item} onPress={() => navigation.navigate('Chat', { groupId: item.group.id })} />
-          )}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-          ItemSeparatorComponent={RowDivider}
-          ListFooterComponent={ListFooter}
-          contentContainerStyle={styles.listContent}
-        />
+        <View style={styles.list}>
+          {chats.length <= MAX_SHORT_LIST_LENGTH && !isCompact && <RidgeBackdrop />}
+          <FlashList
+            data={chats}
+            keyExtractor={({ group }) => group.id}
+            renderItem={({ item }) => (
+              <GroupListItem {...item} onPress={() => navigation.navigate('Chat', { groupId: item.group.id })} />
+            )}
+            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+            ItemSeparatorComponent={RowDivider}
+            ListFooterComponent={ListFooter}
+            contentContainerStyle={styles.listContent}
+          />
+        </View>
       )}
       <ConnectivityStrip onPress={() => navigation.navigate('Tracker')} />
       <ToolBar />
@@ -67,5 +72,6 @@ function RowDivider() {
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1 },
   insetContent: { paddingHorizontal: 16 },
+  list: { flex: 1 },
   listContent: { paddingTop: 6 }
 })
