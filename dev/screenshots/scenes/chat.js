@@ -4,6 +4,7 @@ import { sendLocationMessage, sendQuickMessage, sendText } from '../../../src/st
 import { cancelSos, startSos } from '../../../src/store/sos'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/tools/durations'
 import { createAltaVia, SAMPLE_POSITIONS } from '../../sampleData'
+import { receiveFromUnknownMember } from '../../unknownMember'
 import { defineScenes } from '../defineScenes'
 
 const LONG_TEXT =
@@ -48,7 +49,7 @@ async function createCrowd({ world, language }) {
 
 defineScenes({
   async conversation(tools) {
-    const { world, press, scroll, capture } = tools
+    const { world, press, capture } = tools
     const { giulia, marco, lena, pierre, hans, send, say, showChat } = await createChat(tools, [
       'giulia',
       'marco',
@@ -64,8 +65,6 @@ defineScenes({
     await send(lena, sendQuickMessage, 'on_my_way')
     await capture('messages')
     await press('Lunch at Rifugio Averau?')
-    await capture('details')
-    await scroll()
   },
 
   async empty(tools) {
@@ -79,10 +78,11 @@ defineScenes({
     const { giulia, showChat } = await createChat(tools)
     let endLock
     const lock = new Promise((resolve) => (endLock = resolve))
-    giulia.dispatch((dispatch, getState, { database }) => database.snapshot(() => lock))
+    const database = giulia.dispatch((dispatch, getState, context) => context.database)
+    database.snapshot(() => lock)
+    database.close()
     await showChat()
     await tools.capture('loading')
-    giulia.dispatch((dispatch, getState, { database }) => database.close())
     endLock()
   },
 
@@ -124,17 +124,15 @@ defineScenes({
     const { world, t, press, capture } = tools
     const { giulia, marco, ines, send, showChat } = await createChat(tools)
     await showChat()
-    await send(giulia, shareLocation)
+    giulia.platform.location.setFixDelay(15 * SECOND_MS)
+    await press(t('chat:composer.sendLocation'))
+    await capture('locating')
+    await world.clock.advance(2 * MINUTE_MS)
     await capture('own')
     await send(ines, sendLocationMessage, null)
     await send(marco, sendLocationMessage, { ...SAMPLE_POSITIONS.marco, at: world.clock.now() - 38 * MINUTE_MS })
     await capture('unavailable')
-    await press(t('messages:locationUnavailable'))
-    await capture('details')
-    await press(t('common:actions.close'))
-    await world.clock.advance(3 * MINUTE_MS)
-    giulia.platform.location.setFixDelay(15 * SECOND_MS)
-    await press(t('chat:composer.sendLocation'))
+    await tools.hold(t('messages:locationUnavailable'), SECOND_MS)
   },
 
   async 'location-denied'(tools) {
@@ -203,23 +201,33 @@ defineScenes({
     await capture('marker')
     await press(t('chat:list.jumpToLatest'))
     await capture('latest')
-    await press(t('messages:quick.taking_break') + ', ')
+    await press(`${t('messages:quick.taking_break')}, `)
+    await capture('late-details')
+    await press(t('common:actions.close'))
+    giulia.platform.appState.setActive(false)
+    for (const text of [LONG_TEXT, 'Bus is here', LONG_TEXT, 'We are on it', LONG_TEXT]) await say(marco, text)
+    await tools.scroll()
+    giulia.platform.appState.setActive(true)
   },
 
   async 'long-history'(tools) {
-    const { world, scroll, capture } = tools
+    const { world, show, scroll, capture } = tools
     const { groupId, giulia, marco, lena, showChat } = await createChat(tools)
     const authors = [marco, giulia, lena]
-    await showChat()
-    for (let index = 1; index <= 150; index += 1) {
-      await authors[index % authors.length].dispatch(sendText(groupId, `Kilometre ${index}, all well`))
+    async function sendKilometre(phone, index) {
+      await phone.dispatch(sendText(groupId, `Kilometre ${index}, all well`))
       await world.clock.advance(index % 30 === 25 ? 12 * HOUR_MS : MINUTE_MS)
     }
+
+    await showChat()
+    for (let index = 1; index <= 150; index += 1) await sendKilometre(authors[index % authors.length], index)
     await showChat()
     await capture('latest')
-    await scroll(-Number.MAX_SAFE_INTEGER)
+    for (let stepCount = 0; stepCount < 8; stepCount += 1) await scroll(-400)
     await capture('second-page')
-    for (let pageCount = 0; pageCount < 3; pageCount += 1) await scroll(-Number.MAX_SAFE_INTEGER)
+    await show(giulia)
+    for (let index = 151; index <= 210; index += 1) await sendKilometre(marco, index)
+    await showChat()
   },
 
   async crowd(tools) {
@@ -229,6 +237,7 @@ defineScenes({
     await others[0].dispatch(sendText(groupId, 'Ok'))
     await others[1].dispatch(sendQuickMessage(groupId, 'need_water'))
     await others[2].dispatch(sendText(groupId, 'Donaudampfschifffahrtsgesellschaftskapitänsmützenabzeichen'))
+    await receiveFromUnknownMember(giulia, groupId, 'Just joined, see you at the bridge')
     await world.clock.advance(MINUTE_MS)
     others.slice(0, 6).forEach((phone) => phone.setInternet(false))
     await world.clock.advance(48 * MINUTE_MS)

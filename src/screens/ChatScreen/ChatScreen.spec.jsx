@@ -10,6 +10,7 @@ import { DAY_MS, SECOND_MS } from '../../tools/durations'
 
 const CONTENT_HEIGHT = 3000
 const VIEWPORT_HEIGHT = 844
+const END_OFFSET = CONTENT_HEIGHT - VIEWPORT_HEIGHT
 
 const scrollTo = (world, offset) =>
   world.run(() =>
@@ -22,6 +23,8 @@ const scrollTo = (world, offset) =>
     })
   )
 
+const getMarkedRow = () => screen.getAllByTestId('message-row').find((row) => within(row).queryByText('New messages'))
+
 /** A chat whose `messageCount` messages Giulia has written herself, so that none is unread. */
 async function createChatWithHistory(messageCount) {
   const chat = await createChatWorld()
@@ -30,6 +33,7 @@ async function createChatWithHistory(messageCount) {
   }
   await chat.world.advance(SECOND_MS)
   await chat.showChat()
+  await scrollTo(chat.world, END_OFFSET)
   return chat
 }
 
@@ -87,6 +91,18 @@ describe('empty chat', () => {
   })
 })
 
+describe('unreadable storage', () => {
+  it('says that the chat could not be opened', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
+    const { giulia, showChat } = await createChatWorld()
+    await giulia.dispatch((dispatch, getState, { database }) => database.close())
+
+    await showChat()
+
+    expect(screen.getByRole('heading', { name: 'Could not open the chat' })).toBeOnTheScreen()
+  })
+})
+
 describe('reading', () => {
   it('marks where the unread messages start', async () => {
     const { giulia, marco, say, showChat } = await createChatWorld()
@@ -95,9 +111,19 @@ describe('reading', () => {
 
     await showChat()
 
-    const markedRows = screen.getAllByTestId('message-row').filter((row) => within(row).queryByText('New messages'))
-    expect(markedRows).toHaveLength(1)
-    expect(within(markedRows[0]).getByText('Yes')).toBeOnTheScreen()
+    expect(within(getMarkedRow()).getByText('Yes')).toBeOnTheScreen()
+  })
+
+  it('marks the messages that arrived while the phone was locked with the chat open', async () => {
+    const { world, giulia, marco, say, showChat } = await createChatWorld()
+    await showChat()
+    await say(marco, 'Seen')
+    await world.run(() => giulia.platform.appState.setActive(false))
+    await say(marco, 'Not seen')
+
+    await world.run(() => giulia.platform.appState.setActive(true))
+
+    expect(within(getMarkedRow()).getByText('Not seen')).toBeOnTheScreen()
   })
 
   it('clears the unread count', async () => {
@@ -183,7 +209,7 @@ describe('long history', () => {
     await scrollTo(world, 1200)
     expect(screen.getByRole('button', { name: 'Go to the latest message' })).toBeOnTheScreen()
 
-    await scrollTo(world, CONTENT_HEIGHT - VIEWPORT_HEIGHT)
+    await scrollTo(world, END_OFFSET)
 
     expect(screen.queryByRole('button', { name: 'Go to the latest message' })).toBeNull()
   })

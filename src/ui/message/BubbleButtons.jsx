@@ -37,7 +37,7 @@ const createStyles = ({ colors }) => ({
     paddingHorizontal: 6,
     borderTopWidth: 1,
     borderLeftWidth: 1,
-    borderColor: colors.outlineVariant
+    borderColor: colors.surfaceDisabled
   },
   label: { flexShrink: 1 }
 })

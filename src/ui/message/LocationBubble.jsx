@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable } from 'react-native'
 
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -8,11 +8,13 @@ import { MINUTE_MS } from '../../tools/durations'
 import { openNavigation } from '../../tools/externalLinks'
 import { getDistanceMeters } from '../../tools/geometry'
 import { Text, useFormat, useNotice, useNow, usePlatform } from '..'
-import { MapLabel, MapPreview } from '../map'
-import { formatCoordinates, useRelativePosition } from '../sos'
+import { MapPreview } from '../map'
+import { useRelativePosition } from '../sos'
 import { Bubble } from './Bubble'
 import { BubbleButtons } from './BubbleButtons'
+import { formatWrappableCoordinates } from './coordinates'
 import { LocationTitle } from './LocationTitle'
+import { MapCaption } from './MapCaption'
 import { useSender } from './useSender'
 
 /** A shared position. After "Location unavailable" it is the sender's last known fix. */
@@ -28,7 +30,8 @@ export function LocationBubble(props) {
   const now = useNow(MINUTE_MS)
   const relativePosition = useRelativePosition(message.isOwn ? null : position, now)
 
-  const age = formatAge(position.at, now)
+  // The label is refreshed once a minute, so it does not count seconds.
+  const age = formatAge(now - position.at < MINUTE_MS ? now : position.at, now)
   const ageText = isLocationUnavailable ? t('chat:location.lastKnown', { age }) : age
   const description = [describeMessage(t, message), ageText, relativePosition?.label].filter(Boolean).join(', ')
 
@@ -36,7 +39,7 @@ export function LocationBubble(props) {
     return (
       <Bubble {...props} description={description}>
         <LocationTitle message={message} detail={ageText} />
-        <Text>{formatCoordinates(position, t)}</Text>
+        <Text>{formatWrappableCoordinates(position, t)}</Text>
       </Bubble>
     )
   }
@@ -48,20 +51,10 @@ export function LocationBubble(props) {
   const map = (
     <Pressable accessible={false} onPress={openMap} onLongPress={() => onShowDetails(message.id)}>
       <MapPreview position={position} memberId={senderId} ownPosition={relativePosition?.origin} />
-      {!isLocationUnavailable && (
-        <View style={[styles.label, styles.ageLabel]}>
-          <MapLabel title={age} />
-        </View>
-      )}
-      {relativePosition && (
-        <View style={[styles.label, styles.distanceLabel]}>
-          <MapLabel
-            title={formatDistance(getDistanceMeters(relativePosition.origin, position))}
-            detail={t('chat:location.fromYou')}
-            separator=" "
-          />
-        </View>
-      )}
+      <MapCaption
+        distance={relativePosition && formatDistance(getDistanceMeters(relativePosition.origin, position))}
+        age={isLocationUnavailable ? null : age}
+      />
     </Pressable>
   )
   const buttons = [
@@ -75,9 +68,3 @@ export function LocationBubble(props) {
     </Bubble>
   )
 }
-
-const styles = StyleSheet.create({
-  label: { position: 'absolute' },
-  ageLabel: { top: 8, right: 8 },
-  distanceLabel: { bottom: 8, left: 8 }
-})

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { receiveFromUnknownMember } from '../../../dev/unknownMember'
 import { createChatWorld, getBubble } from '../../../test/support/chat'
 import { shareLocation } from '../../store/location'
 import { sendLocationMessage, sendQuickMessage } from '../../store/outbox'
@@ -97,6 +98,14 @@ describe('incoming message', () => {
     expect(getBubble('Water below')).toHaveAccessibleName(/^Hans, Radio only, Water below/)
   })
 
+  it('shows a message from an unknown member at once, under a label made from the id', async () => {
+    const { world, groupId, giulia } = await showChatOf()
+
+    await world.run(() => receiveFromUnknownMember(giulia, groupId, 'Hello'))
+
+    expect(getBubble('Hello')).toHaveAccessibleName(/^Member 7A3F, Hello/)
+  })
+
   it('shows the original day and the delay of a late message', async () => {
     const { world, giulia, marco, say } = await showChatOf()
     await world.run(() => giulia.setInternet(false))
@@ -153,6 +162,27 @@ describe('location', () => {
     await send(marco, shareLocation)
 
     expect(getBubble('Location')).toHaveAccessibleName(/1\.2 km north/)
+  })
+
+  it('keeps the distance current while the chat stays open', async () => {
+    const { world, giulia, marco, send } = await showChatOf()
+    await send(marco, shareLocation)
+
+    giulia.platform.location.setPosition({ ...MARCO_POSITION, lat: 46.55 })
+    await world.advance(10 * MINUTE_MS)
+
+    expect(getBubble('Location')).toHaveAccessibleName(/430 m north/)
+  })
+
+  it('stops using the GPS an hour after the location arrived', async () => {
+    const { world, giulia, marco, send } = await showChatOf()
+    await send(marco, shareLocation)
+    await world.advance(HOUR_MS)
+    const { fixRequestCount } = giulia.platform.location
+
+    await world.advance(HOUR_MS)
+
+    expect(giulia.platform.location.fixRequestCount).toBe(fixRequestCount)
   })
 
   it('gives no distance, and does not prompt, without the location permission', async () => {
@@ -215,7 +245,7 @@ describe('SOS', () => {
     marco.platform.location.setPosition({ ...MARCO_POSITION, lat: 46.55 })
     await world.advance(3 * MINUTE_MS)
 
-    expect(getBubble('SOS. I need help')).toHaveAccessibleName(/46\.55000° N, 12\.12345° E/)
+    expect(getBubble('SOS. I need help')).toHaveAccessibleName(/46\.55000°\sN, 12\.12345°\sE/)
   })
 
   it('shows silence as missing updates', async () => {
@@ -224,7 +254,7 @@ describe('SOS', () => {
     marco.kill()
     await world.advance(20 * MINUTE_MS + 30 * SECOND_MS)
 
-    expect(getBubble('SOS. I need help')).toHaveAccessibleName(/No update for (19|20) min/)
+    expect(getBubble('SOS. I need help')).toHaveAccessibleName(/No update for 20 min/)
   })
 
   it('opens the SOS screen with a tap', async () => {

@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next'
 
 import { describeMessage } from '../../i18n'
 import { isSosSilent } from '../../store/sos'
-import { MINUTE_MS } from '../../tools/durations'
+import { HOUR_MS, SECOND_MS } from '../../tools/durations'
 import { Text, useFormat, useNow } from '..'
-import { formatCoordinates } from '../sos'
 import { Bubble } from './Bubble'
+import { formatWrappableCoordinates } from './coordinates'
 import { Headline } from './Headline'
 import { IconLine } from './IconLine'
+
+const ACTIVE_REFRESH_INTERVAL_MS = 5 * SECOND_MS
 
 function getSessionState(t, format, message, now) {
   const { sos, position, isOwn } = message
   if (sos.isCancelled) return { icon: 'close-octagon-outline', text: t('chat:sos.cancelled') }
   if (!isOwn && isSosSilent(sos, now)) {
     const duration = format.formatDuration(now - sos.updatedAt)
-    return { icon: 'clock-alert-outline', text: t('chat:sos.silent', { duration }) }
+    return { icon: 'clock-alert-outline', text: t('sos:incoming.silent', { duration }) }
   }
   if (!position) return null
   return { icon: 'crosshairs-gps', text: t('chat:sos.positionAge', { age: format.formatAge(position.at, now) }) }
@@ -28,12 +30,12 @@ export function SosBubble(props) {
   const { t } = useTranslation()
   const format = useFormat()
   const navigation = useNavigation()
-  const now = useNow(MINUTE_MS)
-
   const isActive = !message.sos.isCancelled
+  const now = useNow(isActive ? ACTIVE_REFRESH_INTERVAL_MS : HOUR_MS)
+
   const color = isActive ? 'onSosContainer' : 'onSurfaceVariant'
   const title = describeMessage(t, message)
-  const coordinates = position ? formatCoordinates(position, t) : t('chat:location.noPosition')
+  const coordinates = position ? formatWrappableCoordinates(position, t) : t('chat:location.noPosition')
   const sessionState = getSessionState(t, format, message, now)
   const openSos = {
     name: 'openSos',

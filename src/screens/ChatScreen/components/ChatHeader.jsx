@@ -37,7 +37,7 @@ export function ChatHeader({ group }) {
 
   const subtitle = (
     <Animated.View style={[styles.subtitle, fadeStyle]}>
-      {(!isCompact || icons.length === 1) &&
+      {(!isCompact || routes.length === 1) &&
         icons.map((icon) => <Icon key={icon} name={icon} size={16} color="onAppBarVariant" />)}
       <Text
         variant="bodySmall"

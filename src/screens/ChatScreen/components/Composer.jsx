@@ -18,7 +18,7 @@ import { LocationButton } from './LocationButton'
 import { QuickMessageChips } from './QuickMessageChips'
 
 const BAR_PADDING = 8
-const INPUT_PADDING = 12
+const INPUT_INSET = 12
 const MAX_LINE_COUNT = 4
 const MAX_COMPACT_LINE_COUNT = 3
 
@@ -36,7 +36,7 @@ export function Composer({ groupId, onSent }) {
 
   const canSend = validateText(text).error === null
   const lineCount = isCompact ? MAX_COMPACT_LINE_COUNT : MAX_LINE_COUNT
-  const maxInputHeight = lineCount * fonts.bodyLarge.lineHeight * fontScale + 2 * INPUT_PADDING
+  const maxInputHeight = lineCount * fonts.bodyLarge.lineHeight * fontScale + 2 * INPUT_INSET
   // On a small screen, the chips would take the last lines that the keyboard leaves for messages.
   const hasChips = !(isCompact && isKeyboardVisible)
 
@@ -74,17 +74,19 @@ export function Composer({ groupId, onSent }) {
       <LengthNotice groupId={groupId} text={text} />
       <View style={[styles.bar, { paddingBottom: insets.bottom + BAR_PADDING }]}>
         <LocationButton groupId={groupId} onShare={() => sendWithVibration(shareLocation(groupId))} />
-        <TextInput
-          multiline
-          value={text}
-          onChangeText={draft.update}
-          aria-label={t('chat:composer.label')}
-          placeholder={isCompact ? t('chat:composer.label') : t('chat:composer.placeholder')}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          style={[styles.input, { maxHeight: maxInputHeight }]}
-        />
+        <View style={styles.field}>
+          <TextInput
+            multiline
+            value={text}
+            onChangeText={draft.update}
+            aria-label={t('chat:composer.label')}
+            placeholder={isCompact ? t('chat:composer.label') : t('chat:composer.placeholder')}
+            placeholderTextColor={colors.onSurfaceVariant}
+            cursorColor={colors.primary}
+            keyboardAppearance={dark ? 'dark' : 'light'}
+            style={[styles.input, { maxHeight: maxInputHeight }]}
+          />
+        </View>
         <IconButton
           icon="send"
           label={t('chat:composer.send')}
@@ -106,15 +108,17 @@ const createStyles = ({ colors, fonts }) => ({
     padding: BAR_PADDING,
     backgroundColor: colors.appBar
   },
+  field: { flex: 1, borderRadius: 24, backgroundColor: colors.surface },
+  // Overflowing text would scroll through padding. A transparent border keeps it clear of the rounded corners.
   input: {
     ...fonts.bodyLarge,
-    flex: 1,
     minHeight: 48,
     paddingHorizontal: 16,
-    paddingTop: INPUT_PADDING,
-    paddingBottom: INPUT_PADDING,
-    borderRadius: 24,
-    color: colors.onSurface,
-    backgroundColor: colors.surface
+    paddingTop: 0,
+    paddingBottom: 0,
+    borderTopWidth: INPUT_INSET,
+    borderBottomWidth: INPUT_INSET,
+    borderColor: 'transparent',
+    color: colors.onSurface
   }
 })

@@ -12,6 +12,7 @@ export function MessageActions({ message, onRetry, onDone }) {
   const { clipboard } = usePlatform()
   const showNotice = useNotice()
   const { position } = message
+  const hasFailed = message.state === 'failed'
 
   function handleCopy() {
     clipboard.setText(position ? formatDecimalDegrees(position) : describeMessage(t, message))
@@ -32,9 +33,7 @@ export function MessageActions({ message, onRetry, onDone }) {
 
   return (
     <ButtonRow>
-      {message.state === 'failed' && (
-        <Button size="medium" icon="refresh" label={t('chat:details.retry')} onPress={handleRetry} />
-      )}
+      {hasFailed && <Button size="medium" icon="refresh" label={t('chat:details.retry')} onPress={handleRetry} />}
       <Button
         size="medium"
         variant="outlined"
@@ -43,7 +42,13 @@ export function MessageActions({ message, onRetry, onDone }) {
         onPress={handleCopy}
       />
       {message.isCancellable && (
-        <Button size="medium" variant="outlined" icon="close" label={t('chat:details.cancel')} onPress={handleCancel} />
+        <Button
+          size="medium"
+          variant="outlined"
+          icon={hasFailed ? 'delete-outline' : 'close'}
+          label={hasFailed ? t('chat:details.delete') : t('chat:details.cancel')}
+          onPress={handleCancel}
+        />
       )}
     </ButtonRow>
   )

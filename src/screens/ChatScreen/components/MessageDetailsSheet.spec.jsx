@@ -71,6 +71,24 @@ describe('message details', () => {
     expect(screen.getByRole('heading', { name: 'Cannot confirm' })).toBeOnTheScreen()
   })
 
+  it('shortens a long list of reached members above the missing ones, until it is expanded', async () => {
+    const { world, groupId, giulia, lena, say, showChat } = await createChatWorld()
+    for (const name of ['Anna', 'Bruno', 'Chiara', 'Davide', 'Elke']) {
+      await world.invite(groupId, giulia, await world.addPhone({ name }))
+    }
+    await world.advance(MINUTE_MS)
+    lena.setInternet(false)
+    await showChat()
+    await say(giulia, 'Lunch')
+    await openDetails(world, 'Lunch')
+    const listReachedNames = () => screen.getAllByText(/^(Marco|Anna|Bruno|Chiara|Davide|Elke)$/)
+    expect(listReachedNames()).toHaveLength(3)
+
+    await world.press('Show all 6')
+
+    expect(listReachedNames()).toHaveLength(6)
+  })
+
   it('claims no reach for a message from before the user joined', async () => {
     const { world, groupId, marco, say } = await createChatWorld()
     await say(marco, 'Booked the hut')

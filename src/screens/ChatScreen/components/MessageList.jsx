@@ -1,35 +1,28 @@
-import { useImperativeHandle, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useImperativeHandle } from 'react'
+import { View } from 'react-native'
 
 import { FlashList } from '@shopify/flash-list'
-import { useReducedMotion } from 'react-native-reanimated'
-import { useStore } from 'react-redux'
+import { useSelector, useStore } from 'react-redux'
 
+import { selectIsChatVisible } from '../../../store/app'
 import { selectMessage } from '../../../store/messages'
-import { useLatestTracking } from '../hooks/useLatestTracking'
+import { useStyles } from '../../../ui'
+import { useListScrolling } from '../hooks/useListScrolling'
 import { useOlderMessages } from '../hooks/useOlderMessages'
 import { JumpToLatestButton } from './JumpToLatestButton'
 import { ListStart } from './ListStart'
 import { MessageRow } from './MessageRow'
 
-// Leaves part of the last read message visible above the unread marker.
-const UNREAD_SCROLL_PARAMS = { viewOffset: -56 }
-
 const getKey = (messageId) => messageId
 
-/** Opens at the first unread message, or at the end. `ref` gets `scrollToLatest()`. */
+/** `ref` gets `scrollToLatest()`. */
 export function MessageList({ ref, groupId, chat, onShowDetails, onRetry }) {
   const { messageIds, hasOlder, firstUnreadId } = chat
   const store = useStore()
-  const isMotionReduced = useReducedMotion()
-  const flashListRef = useRef(null)
-  const [unreadIndex] = useState(() => (firstUnreadId ? messageIds.indexOf(firstUnreadId) : undefined))
+  const styles = useStyles(createStyles)
+  const isVisible = useSelector((state) => selectIsChatVisible(state, groupId))
   const olderMessages = useOlderMessages(groupId)
-  const { isAway, lastSeenId, handleScroll, handleLayout, scrollToLatest } = useLatestTracking(
-    flashListRef,
-    messageIds,
-    firstUnreadId
-  )
+  const { isAway, lastSeenId, handleLayout, scrollToLatest, listProps } = useListScrolling(chat, isVisible)
 
   useImperativeHandle(ref, () => ({ scrollToLatest }))
 
@@ -50,9 +43,9 @@ export function MessageList({ ref, groupId, chat, onShowDetails, onRetry }) {
   )
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
+    <View onLayout={handleLayout} style={[styles.container, isAway && styles.clipped]}>
       <FlashList
-        ref={flashListRef}
+        {...listProps}
         testID="message-list"
         data={messageIds}
         keyExtractor={getKey}
@@ -61,16 +54,8 @@ export function MessageList({ ref, groupId, chat, onShowDetails, onRetry }) {
         ListHeaderComponent={
           <ListStart hasOlder={hasOlder} hasFailed={olderMessages.hasFailed} onRetry={olderMessages.load} />
         }
-        initialScrollIndex={unreadIndex}
-        initialScrollIndexParams={unreadIndex === undefined ? undefined : UNREAD_SCROLL_PARAMS}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: 0.2,
-          animateAutoScrollToBottom: !isMotionReduced
-        }}
         onStartReached={olderMessages.load}
         onStartReachedThreshold={1}
-        onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
@@ -79,4 +64,8 @@ export function MessageList({ ref, groupId, chat, onShowDetails, onRetry }) {
   )
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } })
+// The lower border becomes visible when the list's edge cuts through messages.
+const createStyles = ({ colors }) => ({
+  container: { flex: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  clipped: { borderColor: colors.outlineVariant }
+})

@@ -1,38 +1,41 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectGroup } from '../../../store/groups'
+import { getMemberName } from '../../../i18n'
 import { selectAllMembers } from '../../../store/members'
 import { getReach } from '../../../store/messages'
 import { MINUTE_MS } from '../../../tools/durations'
-import { InfoNote, RouteBadge, SegmentedProgress, Tag, Text, useFormat, useNow } from '../../../ui'
-import { formatDayAndTime, getReachIcon, isSameDay } from '../../../ui/message'
+import { InfoNote, SegmentedProgress, Tag, Text, useFormat, useIsCompact, useNow } from '../../../ui'
+import { getReachIcon } from '../../../ui/message'
+import { ReachedMembers } from './ReachedMembers'
 import { ReachSection } from './ReachSection'
 import { RecipientRow } from './RecipientRow'
 
 /** Who has a receipt for `message`, who has none yet, and the companions who cannot send one. */
 export function MessageReach({ message }) {
-  const { t } = useTranslation()
-  const format = useFormat()
+  const { t, i18n } = useTranslation()
+  const { formatAge } = useFormat()
+  const isCompact = useIsCompact()
   const now = useNow(MINUTE_MS)
   const members = useSelector((state) => selectAllMembers(state, message.groupId))
-  const ownMemberId = useSelector((state) => selectGroup(state, message.groupId)?.memberId)
 
   const { reached, pending, unconfirmable } = getReach(message, members)
   const counts = { reachedCount: reached.length, totalCount: reached.length + pending.length }
   const countTitle = t('chat:reach.count', counts)
+  const hasReceipts = reached.length > 0
+  const hasWaitingTag = !isCompact && message.state !== 'failed'
 
-  function describeReceipt(member, { at }) {
-    const time = isSameDay(at, message.createdAt) ? format.formatTime(at) : formatDayAndTime(format, at)
-    return member.source === 'radio' ? `${time} · ${t('chat:reach.companion')}` : time
-  }
-
+  const compareNames = (first, second) => getMemberName(t, first).localeCompare(getMemberName(t, second), i18n.language)
   const describeLastHeard = ({ lastHeardAt }) =>
-    lastHeardAt === null
-      ? t('chat:reach.neverHeard')
-      : t('chat:reach.lastHeard', { age: format.formatAge(lastHeardAt, now) })
+    lastHeardAt === null ? t('chat:reach.neverHeard') : t('chat:reach.lastHeard', { age: formatAge(lastHeardAt, now) })
+  const renderRows = (rowMembers, tag) =>
+    [...rowMembers].sort(compareNames).map((member) => (
+      <RecipientRow key={member.memberId} member={member} detail={describeLastHeard(member)}>
+        {tag}
+      </RecipientRow>
+    ))
 
   if (counts.totalCount === 0 && unconfirmable.length === 0) {
     return <InfoNote icon="account-multiple-outline">{t('chat:reach.nobody')}</InfoNote>
@@ -41,36 +44,26 @@ export function MessageReach({ message }) {
   return (
     <>
       {counts.totalCount > 0 && (
-        <ReachSection icon={getReachIcon(counts)} title={countTitle} color="primary">
+        <ReachSection
+          icon={hasReceipts ? getReachIcon(counts) : 'account-multiple-outline'}
+          color={hasReceipts ? 'primary' : 'onSurfaceVariant'}
+          title={countTitle}
+        >
           <SegmentedProgress
             count={counts.reachedCount}
             total={counts.totalCount}
             label={countTitle}
             style={styles.progress}
           />
-          {reached.map(({ member, receipt }) => (
-            <RecipientRow
-              key={member.memberId}
-              member={member}
-              isSelf={member.memberId === ownMemberId}
-              detail={describeReceipt(member, receipt)}
-            >
-              <View style={styles.badges}>
-                {receipt.routes.map((route) => (
-                  <RouteBadge key={route} route={route} hasLabel />
-                ))}
-              </View>
-            </RecipientRow>
-          ))}
+          <ReachedMembers message={message} reached={reached} isCollapsible={pending.length > 0} />
         </ReachSection>
       )}
       {pending.length > 0 && (
-        <ReachSection icon="clock-outline" title={t('chat:reach.pending')} hasDivider>
-          {pending.map((member) => (
-            <RecipientRow key={member.memberId} member={member} detail={describeLastHeard(member)}>
-              <Tag tone="pending" icon="clock-outline" label={t('chat:reach.waiting')} />
-            </RecipientRow>
-          ))}
+        <ReachSection icon="clock-outline" title={t('chat:reach.pending')} hasDivider={hasReceipts}>
+          {renderRows(
+            pending,
+            hasWaitingTag && <Tag tone="pending" icon="clock-outline" label={t('chat:reach.waiting')} />
+          )}
         </ReachSection>
       )}
       {unconfirmable.length > 0 && (
@@ -78,18 +71,11 @@ export function MessageReach({ message }) {
           <Text variant="bodySmall" color="onSurfaceVariant">
             {t('chat:reach.unconfirmableReason')}
           </Text>
-          {unconfirmable.map((member) => (
-            <RecipientRow key={member.memberId} member={member} detail={describeLastHeard(member)}>
-              <Tag tone="radio" label={t('chat:companionTag')} />
-            </RecipientRow>
-          ))}
+          {renderRows(unconfirmable, <Tag tone="radio" label={t('chat:companionTag')} />)}
         </ReachSection>
       )}
     </>
   )
 }
 
-const styles = StyleSheet.create({
-  progress: { marginTop: 4, marginBottom: 2 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 }
-})
+const styles = StyleSheet.create({ progress: { marginTop: 4, marginBottom: 2 } })

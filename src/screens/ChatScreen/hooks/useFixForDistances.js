@@ -5,11 +5,14 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectIsChatVisible } from '../../../store/app'
 import { getFreshPosition } from '../../../store/location'
 import { selectChat, selectMessage } from '../../../store/messages'
-import { HOUR_MS } from '../../../tools/durations'
+import { HOUR_MS, MINUTE_MS } from '../../../tools/durations'
+import { createTimer } from '../../../tools/timer'
 import { usePermission, usePlatform } from '../../../ui'
 
 const SEARCHED_MESSAGE_COUNT = 20
 const MAX_LOCATION_AGE_MS = HOUR_MS
+// A bubble shows no distance from a fix that is more than 5 minutes old.
+const FIX_INTERVAL_MS = 2.5 * MINUTE_MS
 
 /** When the newest location from another member arrived, or null when there is none among the last messages. */
 function selectLocationArrivalTime(state, groupId) {
@@ -18,7 +21,7 @@ function selectLocationArrivalTime(state, groupId) {
   return messages.findLast(({ kind, isOwn, position }) => kind === 'location' && !isOwn && position)?.receivedAt ?? null
 }
 
-/** Takes one fix when the visible chat has a recent location, so that its bubble can show a distance. It never prompts. */
+/** Takes occasional fixes while the visible chat has a recent location, whose bubble shows a distance. It never prompts. */
 export function useFixForDistances(groupId) {
   const dispatch = useDispatch()
   const { clock } = usePlatform()
@@ -28,7 +31,16 @@ export function useFixForDistances(groupId) {
   )
 
   useEffect(() => {
-    const isRecent = arrivalTime !== null && clock.now() - arrivalTime < MAX_LOCATION_AGE_MS
-    if (isGranted && isRecent) dispatch(getFreshPosition())
+    if (!isGranted || arrivalTime === null) return undefined
+    const timer = createTimer(clock, takeFix)
+
+    function takeFix() {
+      if (clock.now() - arrivalTime > MAX_LOCATION_AGE_MS) return
+      dispatch(getFreshPosition())
+      timer.start(FIX_INTERVAL_MS)
+    }
+
+    takeFix()
+    return timer.stop
   }, [arrivalTime, clock, dispatch, isGranted])
 }
