@@ -30,8 +30,12 @@ export const writeTime = (session, time) =>
 export async function writeSlot(session, plannedSlot) {
   const { slots } = session.device
   const { index } = plannedSlot
-  // While the slot's content is uncertain, nothing is sent on it or attributed to it.
-  if (!isEnabledSlot(plannedSlot) || !holdsChannel(slots[index], plannedSlot.settings)) slots[index] = null
+  if (!isEnabledSlot(plannedSlot) || !holdsChannel(slots[index], plannedSlot.settings)) {
+    // While the slot's content is uncertain, nothing is sent on it or attributed to it.
+    slots[index] = null
+    // The firmware encrypts each retransmission with the slot's current PSK, which would hand it to another group.
+    if (isEnabledSlot(plannedSlot)) await session.waitForRetransmissions(index)
+  }
   await runAdminCommand(session, { case: 'setChannel', value: plannedSlot })
 }
 

@@ -3,8 +3,9 @@ import fc from 'fast-check'
 import { createVirtualClock } from '../../dev/fakes/clock'
 import { createFakeCrypto } from '../../dev/fakes/crypto'
 import { createFakeBle, createFakeMesh } from '../../dev/mesh'
+import { getChannelId } from '../protocol/meshtastic/channelId'
 import { decodeUtf8, encodeUtf8 } from '../tools/bytes'
-import { MINUTE_MS } from '../tools/durations'
+import { MINUTE_MS, SECOND_MS } from '../tools/durations'
 import { createMeshLink } from '.'
 
 const CHANNEL = { name: 'ViaTest', psk: new Uint8Array(32).fill(7) }
@@ -80,6 +81,20 @@ test.each([
 
   await expect(clock.runUntil(sendText('ciao', options))).rejects.toMatchObject({ reason })
   expect(tracker.writes.map(({ type }) => type)).toEqual(['wantConfigId'])
+})
+
+test('a slot gets another channel only after the firmware has stopped retransmitting on it', async () => {
+  const { clock, mesh, tracker, companion, link, sendText } = await createFixture()
+  const otherChannel = { name: 'Other', psk: new Uint8Array(32).fill(8) }
+  mesh.setInRange(companion, false)
+  const { acknowledgement } = await clock.runUntil(sendText('Not for the other group'))
+
+  const replacement = link.writeChannels({ removeIds: [getChannelId(CHANNEL)], add: [otherChannel] })
+  await clock.advance(10 * SECOND_MS)
+  expect(tracker.channels[1]).toMatchObject(CHANNEL)
+
+  await clock.runUntil(Promise.all([acknowledgement, replacement]))
+  expect(tracker.channels[1]).toMatchObject(otherChannel)
 })
 
 test('a direct message is not a broadcast', async () => {

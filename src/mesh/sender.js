@@ -53,6 +53,7 @@ async function writeBroadcast(session, { channel, packetId = session.createPacke
     ACKNOWLEDGEMENT_BASE_TIMEOUT_MS + ACKNOWLEDGEMENT_AIRTIME_FACTOR * getAirtimeMs(config.lora, request.payload.length)
   const queueStatus = session.waitForQueueStatus(packetId)
   const reply = session.waitForReply(packetId, request.wantAck ? acknowledgementTimeoutMs : RESPONSE_TIMEOUT_MS)
+  if (request.wantAck) session.trackRetransmissions(slot.index, reply)
   await session.write(
     encodeBroadcast({
       ...request,

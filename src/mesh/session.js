@@ -28,6 +28,7 @@ const FIRST_HEARTBEAT_NONCE = 2
 export function createSession({ ble, clock, crypto }, { bleId, nodeDirectory, onChange, onPacket, onDiagnostic }) {
   const device = createDevice()
   const { waitForResponse, resolveResponse, close: closeResponses } = createResponseTable(clock)
+  const retransmissionsBySlot = new Map()
   const runLivenessCheck = createMutex()
   let heartbeatNonce = FIRST_HEARTBEAT_NONCE
   let status = 'connecting'
@@ -164,6 +165,15 @@ export function createSession({ ble, clock, crypto }, { bleId, nodeDirectory, on
       await runHandshake(CONFIG_ONLY_NONCE)
     })
 
+  /** `reply` settles when the firmware has stopped retransmitting a packet on the slot `index`. */
+  function trackRetransmissions(index, reply) {
+    const previous = retransmissionsBySlot.get(index)
+    retransmissionsBySlot.set(
+      index,
+      reply.then(() => previous)
+    )
+  }
+
   return {
     bleId,
     device,
@@ -171,6 +181,8 @@ export function createSession({ ble, clock, crypto }, { bleId, nodeDirectory, on
     close,
     checkLiveness,
     refreshConfig,
+    trackRetransmissions,
+    waitForRetransmissions: async (index) => retransmissionsBySlot.get(index),
     getStatus: () => status,
     notifyChange: onChange,
     write: (bytes) => pipe.write(bytes),

@@ -94,8 +94,8 @@ test('after choosing nobody, a new group gets no positions', async () => {
   expect(getSharingIndexes(tracker)).toEqual([])
 })
 
-test('a group without a slot takes the one that leaving frees', async () => {
-  const { phone, groupId, run } = await createSetUpPhone(() => ({
+test('a group without a slot takes the one that leaving frees, once the departure has settled', async () => {
+  const { clock, phone, groupId, run } = await createSetUpPhone(() => ({
     isConfigured: true,
     channels: createForeignChannels(6)
   }))
@@ -103,6 +103,7 @@ test('a group without a slot takes the one that leaving frees', async () => {
   expect(phone.select(selectGroupChannelState, waitingGroupId)).toBe('noFreeSlot')
 
   await run(leaveGroup(groupId))
+  await clock.advance(MINUTE_MS)
 
   expect(phone.select(selectGroupChannelState, waitingGroupId)).toBe('ready')
 })

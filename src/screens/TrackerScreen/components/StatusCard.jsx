@@ -33,7 +33,7 @@ export function StatusCard({ tracker, status }) {
   const statusColor = isConnected ? 'primary' : 'onSurfaceVariant'
 
   return (
-    <HeroCard isWide>
+    <HeroCard>
       <View style={styles.identity}>
         {!isCompact && <IconTile icon="radio-handheld" tone={isConnected ? 'radio' : 'muted'} size={64} />}
         <View style={styles.texts}>

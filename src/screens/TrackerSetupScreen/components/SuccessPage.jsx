@@ -20,7 +20,7 @@ export function SuccessPage({ header, tracker, onDone }) {
 
   return (
     <Screen header={header} padded={false} footer={<Button label={t('common:actions.done')} onPress={onDone} />}>
-      <HeroCard isWide>
+      <HeroCard>
         <IconTile icon="check-bold" size={64} style={styles.icon} />
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="headlineSmall" align="center">
