@@ -1,3 +1,4 @@
+// The gateway in front of the server as `npm run dev` runs it: development settings, without Redis.
 import WebSocket from 'ws'
 
 import { findFreePort, startBrowserGateway, startServer } from '../../dev/server'
@@ -9,7 +10,7 @@ const PREVIEW_ORIGIN = 'http://localhost:8081'
 let server, gateway
 
 beforeAll(async () => {
-  server = await startServer()
+  server = await startServer({ env: { DJANGO_SETTINGS_MODULE: 'cordata.settings.development', REDIS_URL: '' } })
   gateway = await startBrowserGateway({ serverOrigin: server.origin })
 })
 
