@@ -62,8 +62,10 @@ function buildPlatform(platform, options) {
 
   runCommand(process.execPath, [
     ...[REACT_NATIVE_CLI, 'bundle', '--entry-file', 'index.js', '--platform', platform],
-    ...['--dev', 'false', '--minify', 'false'],
+    // As in the native builds. Metro's cache does not notice a change to babel.config.js.
+    ...['--dev', 'false', '--minify', 'false', '--reset-cache'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
+    ...['--assets-dest', path.join(OUTPUT_DIRECTORY, platform)],
     ...(options['max-workers'] ? ['--max-workers', options['max-workers']] : [])
   ])
   const sources = readSources(`${bundlePath}.map`)
