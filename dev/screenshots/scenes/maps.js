@@ -1,4 +1,5 @@
 import { getFreshPosition } from '../../../src/store/location'
+import { sendLocationMessage } from '../../../src/store/outbox'
 import { startSos } from '../../../src/store/sos'
 import { HOUR_MS, SECOND_MS } from '../../../src/tools/durations'
 import { createFakeTerrainMap } from '../../fakes/map'
@@ -8,6 +9,7 @@ import {
   createCrowd,
   createPosition,
   getSampleMemberId,
+  OWN_POSITION,
   SAMPLE_MEMBERS
 } from '../../sampleMaps'
 import { defineScenes } from '../defineScenes'
@@ -56,6 +58,8 @@ defineScenes({
     await capture('active')
     phone.setInternet(false)
   },
+
+  'group-of-two': (tools) => showGroupMap(tools, { members: [SAMPLE_MEMBERS[3]] }),
 
   'group-alone': (tools) => showGroupMap(tools, { members: [] }),
 
@@ -118,6 +122,18 @@ defineScenes({
 
   'group-area-not-saved': (tools) =>
     showGroupMap(tools, { hasInternet: false, adapters: { TerrainMap: createFakeTerrainMap() } }),
+
+  async 'location-previews'({ world, language, show }) {
+    const [phone, marco] = [await world.addPhone({ name: 'Giulia', language }), await world.addPhone({ name: 'Marco' })]
+    const groupId = await world.createGroup('Alta Via 1', [phone, marco])
+    phone.platform.location.setPosition(OWN_POSITION)
+    for (const bearing of [20, 180, 240]) {
+      await marco.dispatch(sendLocationMessage(groupId, createPosition(world.clock, { meters: 1200, bearing })))
+    }
+    await phone.dispatch(getFreshPosition())
+    await world.clock.advance(SECOND_MS)
+    await show(phone, 'Chat', { groupId })
+  },
 
   async nodes(tools) {
     const { press, capture } = tools

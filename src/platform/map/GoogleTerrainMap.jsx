@@ -106,7 +106,8 @@ export function GoogleTerrainMap({
           key={id}
           identifier={id}
           coordinate={toCoordinate(position)}
-          cluster={isClustered}
+          // Never true: the props become the point's properties, where supercluster reads `cluster` as its own flag.
+          cluster={isClustered ? undefined : false}
           anchor={markerAnchor}
           zIndex={isClustered ? 0 : 1}
           onPress={() => onMarkerPress(id)}

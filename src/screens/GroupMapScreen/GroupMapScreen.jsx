@@ -118,9 +118,9 @@ export function GroupMapScreen({ route }) {
           <MemberDetails groupId={groupId} entry={selectedEntry} onShowLatest={() => setFocus(null)} />
         ) : (
           <PanelList
-            data={entries}
-            renderItem={({ item }) => <MemberRow entry={item} onPress={() => select(item.id)} />}
-            ListHeaderComponent={
+            entries={entries}
+            renderEntry={(entry) => <MemberRow entry={entry} onPress={() => select(entry.id)} />}
+            header={
               <>
                 <SharingStatus groupId={groupId} />
                 <OwnLocationNote permission={permission} ownPosition={ownPosition} now={now} />

@@ -28,8 +28,7 @@ beforeEach(async () => {
 
 describe('the member list', () => {
   it('gives distance, direction and age, nearest first', async () => {
-    // FlashList reorders mounted rows by their offsets, so the tree shows only the first order.
-    await showMap({ prepare: () => phone.dispatch(getFreshPosition()) })
+    await showMap()
 
     expect(listRowLabels().filter((label) => /\d k?m /.test(label))).toEqual([
       'Pierre, 510 m west, 48 min ago · Old position',

@@ -24,7 +24,8 @@ import { getAccuracyRadius, listGridAnnotations } from './layout/scene'
 const DEFAULT_SIZE = { width: 280, height: 120 }
 
 // The pin stands above its position, and the scale and the caller's labels take the lower edge and the top right.
-const PADDING = { left: 40, right: 40, top: 44, bottom: 46 }
+const PADDING = { left: 40, right: 40, top: 40, bottom: 42 }
+const PADDING_WITH_OWN_ABOVE = { left: 76, right: 110, top: 12, bottom: 40 }
 const FOOTER_HEIGHT = 36
 const CORNER_LABEL_SIZE = { width: 110, height: 40 }
 const PIN_CLEARANCE = { width: 28, height: 72 }
@@ -42,7 +43,8 @@ export const MapPreview = memo(function MapPreview({ position, memberId, isSos =
 
   const isOwnShown = ownPosition !== null && getDistanceMeters(ownPosition, position) <= MAX_OWN_DISTANCE_METERS
   const positions = isOwnShown ? [position, ownPosition] : [position]
-  const camera = fitCamera(positions, { ...size, padding: PADDING, maxZoom: DETAIL_ZOOM })
+  const padding = isOwnShown && ownPosition.lat > position.lat ? PADDING_WITH_OWN_ABOVE : PADDING
+  const camera = fitCamera(positions, { ...size, padding, maxZoom: DETAIL_ZOOM })
   const viewport = { ...size, camera }
   const points = positions.map((shownPosition) => projectPosition(viewport, shownPosition))
   const [point, ownPoint] = points

@@ -65,18 +65,22 @@ export function NodeBrowser({ nodes }) {
         <NodeDetails entry={selectedEntry} now={now} />
       ) : (
         <PanelList
-          data={entries}
-          renderItem={({ item }) => (
-            <NodeRow entry={item} now={now} hasLongName={isExpanded} onPress={() => setSelectedId(item.id)} />
+          entries={entries}
+          renderEntry={(entry) => (
+            <NodeRow entry={entry} now={now} hasLongName={isExpanded} onPress={() => setSelectedId(entry.id)} />
           )}
-          ListHeaderComponent={<OwnLocationNote permission={permission} ownPosition={ownPosition} now={now} />}
-          ListEmptyComponent={
-            <PanelMessage
-              icon="access-point"
-              tone="radio"
-              title={t('maps:nodes.empty.title')}
-              message={t('maps:nodes.empty.message')}
-            />
+          header={
+            <>
+              <OwnLocationNote permission={permission} ownPosition={ownPosition} now={now} />
+              {entries.length === 0 && (
+                <PanelMessage
+                  icon="access-point"
+                  tone="radio"
+                  title={t('maps:nodes.empty.title')}
+                  message={t('maps:nodes.empty.message')}
+                />
+              )}
+            </>
           }
         />
       )}

@@ -95,7 +95,7 @@ describe('layOutScene', () => {
   })
 
   it('moves the label of a marker at the lower edge above it', () => {
-    const { labels, symbols } = layOut([createMarker('Lena', { position: { lat: 46.4897 } })])
+    const { labels, symbols } = layOut([createMarker('Lena', { position: { lat: 46.4897, lon: 12.044 } })])
 
     expect(labels.at(-1).box.top).toBeLessThan(symbols[0].box.top)
   })

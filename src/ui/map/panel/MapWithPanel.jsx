@@ -9,7 +9,8 @@ import { TrailMap } from '../TrailMap'
 const PANEL_OVERLAP = 24
 const MIN_SWIPE_DISTANCE = 16
 
-/** A map above a panel. The expanded panel replaces the map; a swipe on `header` expands or collapses it. */
+/** A map above a panel that is as high as its content, up to half of the screen.
+ * The expanded panel replaces the map; a swipe on `header` expands or collapses it. */
 export function MapWithPanel({ isReady, mapProps, isExpanded, onExpandedChange, header, children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
@@ -24,7 +25,13 @@ export function MapWithPanel({ isReady, mapProps, isExpanded, onExpandedChange, 
   return (
     <>
       {!isExpanded && <TrailMap {...mapProps} isTerrainAllowed bottomInset={PANEL_OVERLAP} style={styles.map} />}
-      <View style={[styles.panel, !isExpanded && styles.overlappingPanel, { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.panel,
+          isExpanded ? styles.expandedPanel : styles.overlappingPanel,
+          { paddingBottom: insets.bottom }
+        ]}
+      >
         <GestureDetector gesture={swipe}>
           <View collapsable={false}>
             <View style={styles.handle} />
@@ -38,9 +45,15 @@ export function MapWithPanel({ isReady, mapProps, isExpanded, onExpandedChange, 
 }
 
 const createStyles = ({ colors, radii, shadow }) => ({
-  map: { flex: 21, marginBottom: -PANEL_OVERLAP },
-  panel: { flex: 20, backgroundColor: colors.surface },
-  overlappingPanel: { ...shadow, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  map: { flex: 1, marginBottom: -PANEL_OVERLAP },
+  expandedPanel: { flex: 1 },
+  panel: { backgroundColor: colors.surface },
+  overlappingPanel: {
+    ...shadow,
+    maxHeight: '51%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet
+  },
   handle: {
     alignSelf: 'center',
     width: 36,
