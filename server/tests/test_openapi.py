@@ -12,7 +12,11 @@ from cordata.core.fields import SecretField, UuidField
 from cordata.core.throttling import AddressThrottle, DeviceThrottle, RateLimiter
 from cordata.devices.models import Device, hash_secret
 
-schema = schemathesis.openapi.from_path(django_settings.BASE_DIR / "openapi.yaml")
+# The test supplies Authorization itself, and the API ignores unknown query parameters by design.
+config = schemathesis.Config.from_dict(
+    {"generation": {"with-security-parameters": False, "allow-extra-parameters": False}}
+)
+schema = schemathesis.openapi.from_path(django_settings.BASE_DIR / "openapi.yaml", config=config)
 
 
 @pytest.fixture(autouse=True)

@@ -16,7 +16,6 @@ from typing import NamedTuple, Protocol
 from uuid import UUID, uuid4
 
 from channels.layers import get_channel_layer
-from redis import RedisError
 
 logger = logging.getLogger(__name__)
 
@@ -106,7 +105,7 @@ class Fanout:
         while True:
             try:
                 message = await self.channel_layer.receive(self.channel_name)
-            except RedisError as error:
+            except Exception as error:  # Ending this task would stop remote delivery for good.
                 logger.warning("Redis receive failed: %r", error)
                 await asyncio.sleep(1)
                 continue
@@ -119,7 +118,7 @@ async def tolerate_redis_failure(operation_name: str) -> AsyncIterator[None]:
     try:
         async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
             yield
-    except (RedisError, TimeoutError) as error:
+    except Exception as error:  # Any escaping error would end a socket or the publishing task.
         logger.warning("Redis %s failed: %r", operation_name, error)
 
 
