@@ -8,7 +8,7 @@ import { reconnectionRequested } from '../../../store/tracker'
 import {
   Button,
   Divider,
-  HeroCard,
+  EmblemCard,
   Icon,
   IconTile,
   Spinner,
@@ -33,30 +33,31 @@ export function StatusCard({ tracker, status }) {
   const statusColor = isConnected ? 'primary' : 'onSurfaceVariant'
 
   return (
-    <HeroCard>
-      <View style={styles.identity}>
-        {!isCompact && <IconTile icon="radio-handheld" tone={isConnected ? 'radio' : 'muted'} size={64} />}
-        <View style={styles.texts}>
-          <Text role="heading" variant={isCompact ? 'titleLarge' : 'headlineSmall'} face="slabBold">
-            {tracker.name}
+    <EmblemCard
+      renderEmblem={(size) => <IconTile icon="radio-handheld" tone={isConnected ? 'radio' : 'muted'} size={size} />}
+    >
+      <View>
+        <Text role="heading" variant={isCompact ? 'titleLarge' : 'headlineSmall'} face="slabBold" align="center">
+          {tracker.name}
+        </Text>
+        <View aria-live="polite" style={styles.status}>
+          {BUSY_STATUSES.includes(status) ? (
+            <Spinner size={18} />
+          ) : (
+            <Icon name={isConnected ? 'check-circle' : 'bluetooth-off'} size={18} color={statusColor} />
+          )}
+          <Text face="medium" color={statusColor} style={styles.statusText}>
+            {t(`tracker:status.${status}`)}
           </Text>
-          <View aria-live="polite" style={styles.status}>
-            {BUSY_STATUSES.includes(status) ? (
-              <Spinner size={18} />
-            ) : (
-              <Icon name={isConnected ? 'check-circle' : 'bluetooth-off'} size={18} color={statusColor} />
-            )}
-            <Text face="medium" color={statusColor} style={styles.texts}>
-              {t(`tracker:status.${status}`)}
-            </Text>
-          </View>
         </View>
       </View>
       <Divider />
       {isConnected ? (
         <StatusFigures tracker={tracker} nodeCount={nodeCount} />
       ) : (
-        <Text color="onSurfaceVariant">{t(`tracker:statusDetails.${status}`)}</Text>
+        <Text color="onSurfaceVariant" align="center">
+          {t(`tracker:statusDetails.${status}`)}
+        </Text>
       )}
       {RETRYABLE_STATUSES.includes(status) && (
         <Button
@@ -74,12 +75,11 @@ export function StatusCard({ tracker, status }) {
           onPress={() => permissions.openSettings()}
         />
       )}
-    </HeroCard>
+    </EmblemCard>
   )
 }
 
 const createStyles = () => ({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  texts: { flex: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 }
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  statusText: { flexShrink: 1 }
 })

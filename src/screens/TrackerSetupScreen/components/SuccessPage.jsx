@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { selectGroups } from '../../../store/groups'
 import { selectHasGroupChannel, selectPositionChannel, selectTrackerChannels } from '../../../store/tracker'
-import { Button, HeroCard, IconTile, InfoNote, ListRow, Screen, SettingsSection, Text, useStyles } from '../../../ui'
+import { Button, EmblemCard, IconTile, InfoNote, ListRow, Screen, SettingsSection, Text, useStyles } from '../../../ui'
 import { describeChannel, describeRegion } from '../../../ui/tracker'
 
 const selectHasGroupWithoutSlot = (state) => selectGroups(state).some(({ id }) => !selectHasGroupChannel(state, id))
@@ -20,8 +20,7 @@ export function SuccessPage({ header, tracker, onDone }) {
 
   return (
     <Screen header={header} padded={false} footer={<Button label={t('common:actions.done')} onPress={onDone} />}>
-      <HeroCard>
-        <IconTile icon="check-bold" size={64} style={styles.icon} />
+      <EmblemCard renderEmblem={(size) => <IconTile icon="check-bold" size={size} />}>
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="headlineSmall" align="center">
             {t('tracker:setup.succeeded.title')}
@@ -30,7 +29,7 @@ export function SuccessPage({ header, tracker, onDone }) {
             {t('tracker:setup.succeeded.message')}
           </Text>
         </View>
-      </HeroCard>
+      </EmblemCard>
       <View style={styles.body}>
         {hasGroupWithoutSlot && (
           <InfoNote tone="radio" icon="access-point-off">
@@ -57,7 +56,6 @@ export function SuccessPage({ header, tracker, onDone }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  icon: { alignSelf: 'center' },
   texts: { gap: spacing(0.5) },
   body: { gap: spacing(2), paddingHorizontal: 16 }
 })
