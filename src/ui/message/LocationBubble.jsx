@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -8,13 +8,12 @@ import { MINUTE_MS } from '../../tools/durations'
 import { openNavigation } from '../../tools/externalLinks'
 import { getDistanceMeters } from '../../tools/geometry'
 import { Text, useFormat, useNotice, useNow, usePlatform } from '..'
-import { MapPreview } from '../map'
+import { MapLabel, MapPreview } from '../map'
 import { useRelativePosition } from '../sos'
 import { Bubble } from './Bubble'
 import { BubbleButtons } from './BubbleButtons'
 import { formatWrappableCoordinates } from './coordinates'
 import { LocationTitle } from './LocationTitle'
-import { MapCaption } from './MapCaption'
 import { useSender } from './useSender'
 
 /** A shared position. After "Location unavailable" it is the sender's last known fix. */
@@ -51,10 +50,15 @@ export function LocationBubble(props) {
   const map = (
     <Pressable accessible={false} onPress={openMap} onLongPress={() => onShowDetails(message.id)}>
       <MapPreview position={position} memberId={senderId} ownPosition={relativePosition?.origin} />
-      <MapCaption
-        distance={relativePosition && formatDistance(getDistanceMeters(relativePosition.origin, position))}
-        age={isLocationUnavailable ? null : age}
-      />
+      {!isLocationUnavailable && <MapLabel title={age} style={styles.ageLabel} />}
+      {relativePosition && (
+        <MapLabel
+          title={formatDistance(getDistanceMeters(relativePosition.origin, position))}
+          detail={t('chat:location.fromYou')}
+          separator=" "
+          style={styles.distanceLabel}
+        />
+      )}
     </Pressable>
   )
   const buttons = [
@@ -68,3 +72,8 @@ export function LocationBubble(props) {
     </Bubble>
   )
 }
+
+const styles = StyleSheet.create({
+  ageLabel: { position: 'absolute', top: 8, right: 8 },
+  distanceLabel: { position: 'absolute', bottom: 8, left: 8 }
+})

@@ -211,7 +211,7 @@ describe('location', () => {
 
     await world.press('Open map')
 
-    expect(screen.getByRole('heading', { name: 'Group map' })).toBeOnTheScreen()
+    expect(screen.getByTestId('trail-map')).toBeOnTheScreen()
   })
 
   it('gives the age of the last known fix when the location is unavailable', async () => {
