@@ -50,11 +50,11 @@ it('says that an answer has arrived only once the sender’s phone confirms it',
   await world.run(() => anna.setInternet(false))
 
   await world.press('On my way')
-  expect(screen.getByText(/Has not reached Anna yet/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'On my way. Has not reached Anna yet' })).toBeOnTheScreen()
 
   await world.run(() => anna.setInternet(true))
   await world.advance(10 * SECOND_MS)
-  expect(screen.getByText(/Reached Anna/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'On my way. Reached Anna' })).toBeOnTheScreen()
 })
 
 it('says so when the SOS has no position', async () => {

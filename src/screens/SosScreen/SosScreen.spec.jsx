@@ -148,12 +148,12 @@ describe('active', () => {
     expect(screen.getByLabelText('Radio: not confirmed yet')).toBeOnTheScreen()
   })
 
-  it('lists an answer', async () => {
+  it('lists an answer once', async () => {
     const { bruno, groupId, world } = await showSosScreen(raiseOwnSos)
 
     await world.run(() => bruno.dispatch(sendQuickMessage(groupId, 'called_112')))
 
-    expect(screen.getByText('I called 112')).toBeOnTheScreen()
+    expect(screen.getAllByText(/I called 112/)).toHaveLength(1)
   })
 
   it('shows a written answer', async () => {

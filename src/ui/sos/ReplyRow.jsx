@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Icon, MemberAvatar, Strong, Text, useFormat, useStyles } from '..'
 import { describeMessage } from '../../i18n'
 import { QUICK_MESSAGE_ICONS } from '../../protocol/quickMessages'
+import { getReplyStatus } from './getReplyStatus'
 import { useMemberName } from './useMemberName'
 
 export function ReplyRow({ alert, reply }) {
@@ -13,10 +14,7 @@ export function ReplyRow({ alert, reply }) {
   const { formatTimeOrDay } = useFormat()
   const senderName = useMemberName(alert.groupId, reply.senderId)
   const authorName = useMemberName(alert.groupId, alert.memberId)
-  const hasReachedAuthor = reply.receipts.some((receipt) => receipt.memberId === alert.memberId)
-  const reachLabel = hasReachedAuthor
-    ? t('sos:replies.reachedAuthor', { name: authorName })
-    : t('sos:replies.notReachedAuthor', { name: authorName })
+  const status = getReplyStatus(t, { alert, reply, authorName })
 
   return (
     <View accessible style={styles.row}>
@@ -27,8 +25,8 @@ export function ReplyRow({ alert, reply }) {
           <Strong>{reply.isOwn ? t('common:you') : senderName}</Strong> · {formatTimeOrDay(reply.createdAt)}
         </Text>
         {reply.isOwn && (
-          <Text variant="labelMedium" color={hasReachedAuthor ? 'primary' : 'onSurfaceVariant'}>
-            {reachLabel}
+          <Text variant="labelMedium" color={status.hasReachedAuthor ? 'primary' : 'onSurfaceVariant'}>
+            {status.label}
           </Text>
         )}
       </View>

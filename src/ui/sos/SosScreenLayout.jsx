@@ -38,10 +38,10 @@ export function SosScreenLayout({ group, isActive, children }) {
     </View>
   )
   const footer = isActive && (
-    <View style={styles.footer}>
+    <>
       {!isCompact && reminder}
       <CallEmergencyButton />
-    </View>
+    </>
   )
 
   return (
@@ -52,16 +52,6 @@ export function SosScreenLayout({ group, isActive, children }) {
   )
 }
 
-const createStyles = ({ colors, spacing }) => ({
-  content: { gap: spacing(1.5) },
-  // Extends over the footer's padding, so that its border marks where the content scrolls away.
-  footer: {
-    gap: spacing(1),
-    marginTop: -8,
-    marginHorizontal: -16,
-    paddingTop: 8,
-    paddingHorizontal: 16,
-    borderTopWidth: 1,
-    borderTopColor: colors.outlineVariant
-  }
+const createStyles = ({ spacing }) => ({
+  content: { gap: spacing(1.5) }
 })

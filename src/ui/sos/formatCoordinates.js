@@ -1,11 +1,11 @@
 const DECIMAL_COUNT = 5
 
 function formatAxis(degrees, hemisphere, t) {
-  const letter = t ? t(`sos:hemisphere.${hemisphere}`) : hemisphere.toUpperCase()
+  const letter = t(`sos:hemisphere.${hemisphere}`)
   return `${Math.abs(degrees).toFixed(DECIMAL_COUNT)}° ${letter}`
 }
 
-/** Returns ['46.50390° N', '12.04617° E'], with the hemisphere letters of `t` when it is given. */
+/** Returns ['46.50390° N', '12.04617° E']. */
 export function formatCoordinateLines({ lat, lon }, t) {
   return [formatAxis(lat, lat < 0 ? 's' : 'n', t), formatAxis(lon, lon < 0 ? 'w' : 'e', t)]
 }

@@ -1,43 +1,18 @@
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
 
-import { QUICK_MESSAGE_ICONS } from '../../../protocol/quickMessages'
-import { sendQuickMessage } from '../../../store/outbox'
 import { openNavigation } from '../../../tools/externalLinks'
 import { Button, ButtonRow, usePlatform, useSingleFlight, useStyles } from '../../../ui'
+import { ReplyButton } from './ReplyButton'
 
-const SENT_VIBRATION_MS = [20]
-
-/** Navigate, and the two replies. A reply is sent once; the list of answers then shows whether it has arrived. */
 export function AlertActions({ alert, name, position }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   const platform = usePlatform()
   const styles = useStyles(createStyles)
   const [navigate] = useSingleFlight(() => openNavigation(platform, position, name), {
     errorMessage: t('sos:errors.noNavigationApp')
   })
-  const [sendReply] = useSingleFlight(async (quickKey) => {
-    await dispatch(sendQuickMessage(alert.groupId, quickKey))
-    platform.haptics.vibrate(SENT_VIBRATION_MS)
-  })
-
-  function renderReplyButton(quickKey, variant) {
-    const hasReplied = alert.replies.some(
-      (reply) => reply.isOwn && reply.quickKey === quickKey && reply.state !== 'failed'
-    )
-    return (
-      <Button
-        variant={variant}
-        icon={QUICK_MESSAGE_ICONS[quickKey]}
-        label={t(`messages:quick.${quickKey}`)}
-        disabled={hasReplied}
-        onPress={() => sendReply(quickKey)}
-      />
-    )
-  }
 
   return (
     <View style={styles.actions}>
@@ -50,9 +25,9 @@ export function AlertActions({ alert, name, position }) {
             onPress={navigate}
           />
         )}
-        {renderReplyButton('on_my_way', 'filled')}
+        <ReplyButton alert={alert} name={name} quickKey="on_my_way" variant="filled" />
       </ButtonRow>
-      {renderReplyButton('called_112', 'outlined')}
+      <ReplyButton alert={alert} name={name} quickKey="called_112" variant="outlined" />
     </View>
   )
 }

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { selectGroupConnectivity, selectRadioWaitReason } from '../../../store/connectivity'
 import { selectChatSummary } from '../../../store/messages'
-import { selectOwnSosAlert } from '../../../store/sos'
+import { selectOwnSosAlert, SOS_REPLY_KEYS } from '../../../store/sos'
 import { InfoNote, useStyles } from '../../../ui'
 import { ChecklistLink, OwnPositionCard, ReplyList } from '../../../ui/sos'
 import { ActiveSosStatus } from './ActiveSosStatus'
@@ -21,7 +21,8 @@ export function ActiveSos({ session }) {
   const connectivity = useSelector((state) => selectGroupConnectivity(state, session.groupId))
   const isRadioPaused = useSelector(selectRadioWaitReason) === 'dutyCycle'
   const { lastMessage, unreadCount } = useSelector((state) => selectChatSummary(state, session.groupId))
-  const hasUnreadMessage = unreadCount > 0 && !lastMessage.isOwn && lastMessage.kind !== 'sos'
+  const hasUnreadMessage = unreadCount > 0 && !lastMessage.isOwn && lastMessage.sosCounter === null
+  const hasOnlyUnreadReplies = SOS_REPLY_KEYS.includes(lastMessage?.quickKey) && unreadCount <= alert?.replies.length
 
   // While the SOS cannot leave, an SMS may still get through, so its button comes before the position.
   const isBlocked = !connectivity.internet && (!connectivity.radio || isRadioPaused)
@@ -42,7 +43,7 @@ export function ActiveSos({ session }) {
       )}
       {alert && <ReachCard message={alert.message} />}
       {alert && <ReplyList alert={alert} />}
-      {hasUnreadMessage && <UnreadMessagesLink groupId={session.groupId} />}
+      {hasUnreadMessage && !hasOnlyUnreadReplies && <UnreadMessagesLink groupId={session.groupId} />}
       {!isBlocked && positionCard}
       <View style={styles.actions}>
         <TextContactsButton />

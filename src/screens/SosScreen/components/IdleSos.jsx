@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectGroupConnectivity } from '../../../store/connectivity'
@@ -9,6 +10,8 @@ import { startSos } from '../../../store/sos'
 import { Card, InfoNote, Strong, Text, useIsCompact, useSingleFlight, useStyles } from '../../../ui'
 import { CallEmergencyButton, ChecklistLink, OwnPositionCard } from '../../../ui/sos'
 import { SosHoldButton } from './SosHoldButton'
+
+const MIN_TALL_SCREEN_HEIGHT = 760
 
 export function IdleSos({ group }) {
   const { t } = useTranslation()
@@ -20,6 +23,7 @@ export function IdleSos({ group }) {
   const [sendSos] = useSingleFlight(() => dispatch(startSos(group.id)), { errorMessage: t('sos:errors.notSaved') })
 
   // On a small screen the position follows the SOS button, which must be in reach without scrolling.
+  const isPositionFirst = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT && !isCompact
   const positionCard = <OwnPositionCard title={t('sos:position.readAloud')} />
 
   return (
@@ -36,7 +40,7 @@ export function IdleSos({ group }) {
         </Text>
         <CallEmergencyButton />
       </Card>
-      {!isCompact && positionCard}
+      {isPositionFirst && positionCard}
       <View style={styles.sendArea}>
         <SosHoldButton groupName={group.name} onSend={sendSos} />
         <Text align="center">
@@ -53,7 +57,7 @@ export function IdleSos({ group }) {
           {t('sos:idle.noMembers')}
         </InfoNote>
       )}
-      {isCompact && positionCard}
+      {!isPositionFirst && positionCard}
 
       <ChecklistLink />
       <Text color="onSurfaceVariant" align="center">
