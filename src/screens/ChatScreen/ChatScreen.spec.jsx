@@ -172,6 +172,18 @@ describe('reading', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Marco: Rockfall ahead')
   })
 
+  it('still shows new messages after a second screen of the same chat has closed', async () => {
+    const { world, groupId, giulia, marco, say, showChat } = await createChatWorld()
+    await showChat()
+    await world.open(giulia, 'Chat', { groupId, isDuplicate: true })
+    await world.press('Back')
+
+    await say(marco, 'Hello')
+
+    expect(screen.getByText('Hello')).toBeOnTheScreen()
+    expect(giulia.select(selectChatSummary, groupId).unreadCount).toBe(0)
+  })
+
   it('returns to the chat list when the group has been left', async () => {
     const { world, groupId, giulia, showChat } = await createChatWorld()
     await showChat()
