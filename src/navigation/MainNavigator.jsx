@@ -11,7 +11,12 @@ import { ROUTES } from './routes'
 import { Stack, StackContainer } from './StackContainer'
 import { WriteFailureBanner } from './WriteFailureBanner'
 
-const BANNERS = { sosBanner: <SosBanner />, storageBanner: <WriteFailureBanner /> }
+const BANNERS = (
+  <>
+    <SosBanner />
+    <WriteFailureBanner />
+  </>
+)
 
 /** The screens after onboarding. It also opens what a notification or an invite link asks for. */
 export function MainNavigator({ openedLink, onLinkHandled }) {

@@ -12,12 +12,12 @@ import { Touchable } from './Touchable'
 // The bar is fixed, so its text grows less than the scrolling content.
 export const MAX_BAR_FONT_SCALE = 1.2
 
-/** `onBack={null}` hides the back button. `children` extend the header below the bar. */
+/** `onBack` replaces going back. `children` extend the header below the bar. */
 export function AppHeader({
   title,
   subtitle,
   tone = 'default',
-  leading,
+
   onBack,
   onTitlePress,
   titleLabel,
@@ -58,15 +58,13 @@ export function AppHeader({
 
   return (
     <View style={[isSos ? styles.sosHeader : styles.header, { paddingTop: insets.top }]}>
-      <View style={[styles.bar, onBack === null && styles.barWithoutBack]}>
-        {onBack !== null && (
-          <HeaderAction
-            icon="arrow-left"
-            label={t('common:actions.back')}
-            onPress={onBack ?? (() => navigation.goBack())}
-          />
-        )}
-        {leading}
+      <View style={styles.bar}>
+        <HeaderAction
+          icon="arrow-left"
+          label={t('common:actions.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+
         {onTitlePress ? (
           <Touchable label={titleLabel} onPress={onTitlePress} style={styles.titles}>
             {titles}
@@ -85,6 +83,6 @@ const createStyles = ({ colors, radii }) => ({
   header: { backgroundColor: colors.appBar },
   sosHeader: { backgroundColor: colors.sos },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: 4, paddingVertical: 4 },
-  barWithoutBack: { paddingLeft: 16 },
+
   titles: { flex: 1, justifyContent: 'center', minHeight: 48, paddingRight: 4, borderRadius: radii.label }
 })

@@ -13,10 +13,10 @@ const SLIDE_DISTANCE = 240
 const DISMISS_SWIPE_DISTANCE = 32
 
 /** Keep a text field's state inside `children`: portal content renders one pass late, which moves the caret. */
-export function BottomSheet({ visible, onDismiss, title, label = title, scrollable = true, contentStyle, children }) {
+export function BottomSheet({ visible, onDismiss, title, label = title, children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const bodyStyle = [styles.body, { paddingBottom: insets.bottom + 16 }, contentStyle]
+  const bodyStyle = [styles.body, { paddingBottom: insets.bottom + 16 }]
 
   return (
     <Overlay
@@ -28,13 +28,9 @@ export function BottomSheet({ visible, onDismiss, title, label = title, scrollab
       contentStyle={styles.sheet}
     >
       <SheetHeader title={title} onDismiss={onDismiss} />
-      {scrollable ? (
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={bodyStyle}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.shrinking, bodyStyle]}>{children}</View>
-      )}
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={bodyStyle}>
+        {children}
+      </ScrollView>
     </Overlay>
   )
 }
@@ -84,6 +80,5 @@ const createStyles = ({ colors, radii, shadow, spacing }) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
   title: { flex: 1 },
-  body: { gap: spacing(2), paddingHorizontal: 16, paddingTop: 4 },
-  shrinking: { flexShrink: 1 }
+  body: { gap: spacing(2), paddingHorizontal: 16, paddingTop: 4 }
 })

@@ -9,8 +9,7 @@ const VARIANTS = {
   tonal: { background: 'primaryContainer', content: 'onPrimaryContainer' },
   outlined: { background: 'transparent', content: 'primary', border: 'outline' },
   text: { background: 'transparent', content: 'primary' },
-  sos: { background: 'sos', content: 'onSos', border: 'sosText' },
-  onSos: { background: 'onSos', content: 'sos' }
+  sos: { background: 'sos', content: 'onSos', border: 'sosText' }
 }
 const DISABLED_VARIANT = { background: 'surfaceDisabled', content: 'onSurfaceDisabled' }
 

@@ -18,8 +18,8 @@ export function NoticeHost({ isAtTop, children }) {
   const styles = useStyles(createStyles)
   const [notice, setNotice] = useState({ id: 0, text: '', isVisible: false })
 
-  const showNotice = useCallback((text, { action } = {}) => {
-    setNotice(({ id }) => ({ id: id + 1, text, action, isVisible: true }))
+  const showNotice = useCallback((text) => {
+    setNotice(({ id }) => ({ id: id + 1, text, isVisible: true }))
     AccessibilityInfo.announceForAccessibility(text)
   }, [])
 
@@ -30,7 +30,7 @@ export function NoticeHost({ isAtTop, children }) {
         <Snackbar
           key={notice.id}
           visible={notice.isVisible}
-          action={notice.action}
+
           duration={NOTICE_DURATION_MS}
           onDismiss={() => setNotice((current) => ({ ...current, isVisible: false }))}
           accessibilityLiveRegion="none"

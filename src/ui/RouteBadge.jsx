@@ -8,13 +8,12 @@ import { Text } from './Text'
 import { TONES } from './tones'
 
 export const ROUTE_ICONS = { internet: 'web', radio: 'access-point' }
-const ON_SOS_TONE = { background: 'onSos', content: 'sos' }
 
-export function RouteBadge({ route, hasLabel = false, isOnSos = false, trailingIcon, style }) {
+export function RouteBadge({ route, hasLabel = false, style }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const styles = useStyles(createStyles)
-  const { background, content } = isOnSos ? ON_SOS_TONE : TONES[route]
+  const { background, content } = TONES[route]
   const label = t(`common:routes.${route}`)
 
   return (
@@ -30,7 +29,6 @@ export function RouteBadge({ route, hasLabel = false, isOnSos = false, trailingI
           {label}
         </Text>
       )}
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
     </View>
   )
 }

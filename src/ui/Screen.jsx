@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAppTheme, useStyles } from '../styles'
 
 /** The elements that every screen shows under its header. They are built from this kit, so the navigator provides them. */
-export const ScreenBannerContext = createContext({ sosBanner: null, storageBanner: null })
+export const ScreenBannerContext = createContext(null)
 
 // Keeps a focused field's error message visible too.
 const FOCUSED_FIELD_CLEARANCE = 64
@@ -17,16 +17,16 @@ export function Screen({
   footer,
   scrollable = true,
   padded = true,
-  hasSosBanner = true,
+
   hasBottomInset = true,
   contentStyle,
-  scrollRef,
+
   children
 }) {
   const { spacing } = useAppTheme()
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const { sosBanner, storageBanner } = useContext(ScreenBannerContext)
+  const banners = useContext(ScreenBannerContext)
   const [footerHeight, setFooterHeight] = useState(0)
   const [viewportHeight, setViewportHeight] = useState(0)
   const [contentHeight, setContentHeight] = useState(0)
@@ -36,8 +36,7 @@ export function Screen({
   const topBars = (
     <>
       {header}
-      {hasSosBanner && sosBanner}
-      {storageBanner}
+      {banners}
     </>
   )
   const footerBar = footer && (
@@ -64,9 +63,10 @@ export function Screen({
     <View style={styles.screen}>
       {topBars}
       <KeyboardAwareScrollView
-        ref={scrollRef}
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+        // Unpadded content continues the header, and a bounce would open a gap between them.
+        bounces={padded}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
         contentContainerStyle={styles.scrollContent}

@@ -64,6 +64,18 @@ describe('the row of a group', () => {
   })
 })
 
+test('a phone that could miss an SOS gets a warning that opens the readiness check', async () => {
+  const phone = await world.addPhone({ name: 'Giulia' })
+  await world.createGroup('Alta Via 1', [phone])
+  phone.platform.permissions.setStatus('notifications', 'blocked')
+  await phone.restart()
+  await world.show(phone)
+
+  await world.press(/You could miss an SOS/)
+
+  expect(screen.getByRole('heading', { name: 'SOS readiness' })).toBeOnTheScreen()
+})
+
 test.each([
   [true, true, 'Internet + Radio. Messages take the best route'],
   [true, false, 'Internet. No tracker connected'],

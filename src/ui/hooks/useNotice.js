@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react'
 
 export const NoticeContext = createContext(null)
 
-/** Returns `showNotice(text, { action })`, which shows a snackbar. */
+/** Returns `showNotice(text)`, which shows a snackbar. */
 export function useNotice() {
   return useContext(NoticeContext)
 }
