@@ -17,7 +17,6 @@ export function MemberRow({ entry, onPress }) {
   const offsetText = useOffsetText(offset)
   const ageText = describePositionAge(t, entry)
   const label = [name, isSos && t('maps:group.sos'), offsetText, ageText].filter(Boolean).join(', ')
-  const compassLetters = offset && [...getCompassPoint(offset.bearingDegrees)].map((key) => t(`sos:hemisphere.${key}`))
 
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
@@ -44,7 +43,7 @@ export function MemberRow({ entry, onPress }) {
           <View style={styles.line}>
             <BearingArrow bearingDegrees={offset.bearingDegrees} size={14} />
             <Text variant="labelSmall" color="onSurfaceVariant">
-              {compassLetters.join('')}
+              {t(`maps:compass.${getCompassPoint(offset.bearingDegrees)}`)}
             </Text>
           </View>
         </View>

@@ -50,7 +50,7 @@ export function MapLegend({ box, viewport, onMove, onZoom }) {
           <Path d="M6 1l5 17-5-4z" fill="none" stroke={colors.primary} strokeLinejoin="round" />
         </Svg>
         <Text variant="labelSmall" maxFontSizeMultiplier={1} style={styles.north}>
-          {t('sos:hemisphere.n')}
+          {t('maps:compass.n')}
         </Text>
         <ScaleBar camera={camera} maxLength={MAX_SCALE_LENGTH} />
       </View>

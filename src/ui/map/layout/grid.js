@@ -51,7 +51,7 @@ export function getScale(camera, maxLength) {
 
 /** Evenly spaced rings `{ meters, radius }` around `center`, innermost first. */
 export function getDistanceRings(viewport, center) {
-  const maxSpacing = Math.min(viewport.width, viewport.height) / 2.5
+  const maxSpacing = (viewport.width + viewport.height) / 5
   const spacing = getScale({ lat: center.lat, zoom: viewport.camera.zoom }, maxSpacing)
   if (spacing.meters > MAX_RING_SPACING_METERS) return []
   return Array.from({ length: RING_COUNT }, (_, index) => ({
