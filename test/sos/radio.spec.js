@@ -1,6 +1,8 @@
+import { leaveGroup } from '../../src/store/groups'
 import { sendQuickMessage } from '../../src/store/outbox'
 import { cancelSos, selectIncomingSosAlerts } from '../../src/store/sos'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/tools/durations'
+import { addCompanion } from '../support/groups'
 import { createSosGroup } from '../support/sos'
 
 /** Anna has only radio, Bruno has both routes, and Carla has only internet. */
@@ -149,4 +151,29 @@ it('a relay by a stranger reaches nobody', async () => {
   await clock.advance(30 * SECOND_MS)
 
   expect(getAlert(anna, anna)).toMatchObject({ sentCount: 1, message: { receipts: [] } })
+})
+
+it('a companion counts as reached once they reply', async () => {
+  const { anna, clock, getAlert, groupId, raiseSos, world } = await createSosGroup({ anna: { tracker: true } })
+  const companion = addCompanion({ mesh: world.mesh, groupId }, anna)
+  await raiseSos(anna)
+  await clock.advance(20 * SECOND_MS)
+  expect(getReachedIds(getAlert(anna, anna))).toEqual([])
+
+  companion.sendReply(companion.messages[0].packetId, 'Coming')
+  await clock.advance(20 * SECOND_MS)
+
+  expect(getReachedIds(getAlert(anna, anna))).toHaveLength(1)
+})
+
+it('leaving the group during an SOS cancels it by radio', async () => {
+  const { anna, bruno, clock, getMemberId, groupId, raiseSos } = await createRadioPair()
+  await raiseSos(anna)
+  await clock.advance(30 * SECOND_MS)
+  expect(bruno.select(selectIncomingSosAlerts)).toMatchObject([{ memberId: getMemberId(anna) }])
+
+  await clock.runUntil(anna.dispatch(leaveGroup(groupId)))
+  await clock.advance(MINUTE_MS)
+
+  expect(bruno.select(selectIncomingSosAlerts)).toEqual([])
 })

@@ -90,6 +90,22 @@ describe('a restart', () => {
     expect(alerts.map(({ position }) => position.lat)).toEqual([46.54321, 46.54321, SADDLE.lat])
   })
 
+  it.each([1, 2, 3, 4])(
+    'before write %i of the first alert keeps the session and the alert together',
+    async (writeNumber) => {
+      const { anna, bruno, clock, groupId } = await createSosGroup()
+      let writeCount = 0
+      anna.platform.disk.onWrite = () => ++writeCount === writeNumber && anna.kill()
+      anna.dispatch(startSos(groupId)).catch(() => {})
+      await clock.runUntil(() => !anna.isRunning(), MINUTE_MS)
+
+      await anna.restart()
+      await clock.advance(5 * SECOND_MS)
+
+      expect(bruno.select(selectIncomingSosAlerts)).toHaveLength(anna.select(selectSosSession) ? 1 : 0)
+    }
+  )
+
   it('does not revive a cancelled SOS', async () => {
     const { anna, bruno, clock, raiseSos, readKind } = await createSosGroup()
     await raiseSos(anna)

@@ -36,9 +36,7 @@ export function AlertHeading({ alert, name, title, routes, sentAt }) {
           {title}
         </Text>
         <View style={styles.detail}>
-          {routes.map((route) => (
-            <Icon key={route} name={ROUTE_ICONS[route]} size={18} color="onSos" />
-          ))}
+          {!isCompact && routes.map((route) => <Icon key={route} name={ROUTE_ICONS[route]} size={18} color="onSos" />)}
           <Text variant={isCompact ? 'bodySmall' : 'bodyMedium'} color="onSos" style={styles.texts}>
             {t(`sos:incoming.via.${via}`)} · {formatAge(sentAt, now)}
           </Text>
