@@ -230,6 +230,18 @@ defineScenes({
     await showChat()
   },
 
+  async burst(tools) {
+    const { t, type, capture } = tools
+    const { giulia, marco, ines, say, send, showChat } = await createChat(tools)
+    for (const text of ['Where is everyone?', LONG_TEXT, 'Anyone?']) await say(marco, text)
+    await showChat()
+    await type(t('chat:composer.label'), LONG_TEXT)
+    await capture('tall-composer')
+    for (const phone of [marco, ines, giulia]) await send(phone, shareLocation)
+    await say(ines, 'That is all of us')
+    await tools.scroll(0)
+  },
+
   async crowd(tools) {
     const { world, show, press, scroll, capture } = tools
     const { groupId, giulia, others } = await createCrowd(tools)

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 
 import { useReducedMotion } from 'react-native-reanimated'
 
@@ -15,10 +15,18 @@ export function useListScrolling({ messageIds, firstUnreadId }, isVisible) {
   const isMotionReduced = useReducedMotion()
   const listRef = useRef(null)
   const offsetRef = useRef(0)
+  const heightRef = useRef(null)
   const isFollowingRef = useRef(firstUnreadId === null)
   const shownMarkerIdRef = useRef(firstUnreadId)
+  const lastId = messageIds.at(-1)
+  const followedIdRef = useRef(lastId)
   const [away, setAway] = useState(null)
   const unreadIndex = firstUnreadId === null ? -1 : messageIds.indexOf(firstUnreadId)
+
+  const scrollToLatest = useCallback(
+    () => listRef.current.scrollToEnd({ animated: !isMotionReduced }),
+    [isMotionReduced]
+  )
 
   // Messages that arrive while the chat is hidden move the marker. A reader of older messages keeps their position.
   useEffect(() => {
@@ -29,6 +37,13 @@ export function useListScrolling({ messageIds, firstUnreadId }, isVisible) {
     listRef.current.scrollToIndex({ index: unreadIndex, animated: false, ...UNREAD_SCROLL_PARAMS })
   }, [firstUnreadId, isVisible, unreadIndex])
 
+  // FlashList follows a new message only from near the end, so it misses one that arrives during its scroll animation.
+  useEffect(() => {
+    if (followedIdRef.current === lastId) return
+    followedIdRef.current = lastId
+    if (isVisible && isFollowingRef.current) scrollToLatest()
+  }, [isVisible, lastId, scrollToLatest])
+
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const wasFollowing = isFollowingRef.current
     const isAtEnd = contentSize.height - layoutMeasurement.height - contentOffset.y <= MAX_END_DISTANCE
@@ -36,20 +51,27 @@ export function useListScrolling({ messageIds, firstUnreadId }, isVisible) {
     isFollowingRef.current = isAtEnd || (wasFollowing && contentOffset.y >= offsetRef.current)
     offsetRef.current = contentOffset.y
 
-    const lastSeenId = wasFollowing ? messageIds.at(-1) : messageIds[unreadIndex - 1]
+    const lastSeenId = wasFollowing ? lastId : messageIds[unreadIndex - 1]
     setAway((current) => (isFollowingRef.current ? null : (current ?? { lastSeenId })))
   }
 
   // The keyboard and a growing composer shrink the list from below, which sends no scroll event.
-  function handleLayout() {
-    if (isFollowingRef.current) listRef.current.scrollToEnd({ animated: false })
+  function handleLayout({ nativeEvent: { layout } }) {
+    const list = listRef.current
+    const previousHeight = heightRef.current
+    heightRef.current = layout.height
+    if (previousHeight === null) return
+
+    const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height
+    isFollowingRef.current ||= contentHeight - previousHeight - offsetRef.current <= MAX_END_DISTANCE
+    if (isFollowingRef.current) list.scrollToEnd({ animated: false })
   }
 
   return {
     isAway: away !== null,
     lastSeenId: away?.lastSeenId,
     handleLayout,
-    scrollToLatest: () => listRef.current.scrollToEnd({ animated: !isMotionReduced }),
+    scrollToLatest,
     listProps: {
       ref: listRef,
       onScroll: handleScroll,
