@@ -38,9 +38,9 @@ export function createGroupRadio(context, queue, group) {
       }
     },
     /** Any packet, on any channel, proves that a node is in range. */
-    handleNodeHeard(packet) {
+    async handleNodeHeard(packet) {
       textSender.handleNodeHeard()
-      sync.handleNodeHeard(packet.from, packet.hopCount ?? 0)
+      await sync.handleNodeHeard(packet.from, packet.hopCount ?? 0)
     },
     handleMessagesChanged() {
       textSender.update()

@@ -40,7 +40,8 @@ export function startRadioService(context) {
     runInOrder(async () => {
       await groupRadios.get(findGroup(packet)?.id)?.handlePacket(packet)
       // A packet without a signal strength is a replay from the tracker's node database.
-      if (packet.rssi !== null) groupRadios.forEach((groupRadio) => groupRadio.handleNodeHeard(packet))
+      if (packet.rssi === null) return
+      for (const groupRadio of groupRadios.values()) await groupRadio.handleNodeHeard(packet)
     }).catch((error) => console.warn(`Packet ${packet.packetId} could not be stored:`, error))
   }
 

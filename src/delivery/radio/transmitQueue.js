@@ -10,7 +10,7 @@ export const PRIORITIES = {
   sos: { rank: 0, maxAirtimePercent: Infinity, trackerPriority: 'alert' },
   message: { rank: 1, maxAirtimePercent: 5, trackerPriority: 'message' },
   // Sync stops earlier, which leaves airtime for messages and for the relaying that the app cannot hold back.
-  receipt: { rank: 2, maxAirtimePercent: 4.5, trackerPriority: 'background' },
+  receipt: { rank: 2, maxAirtimePercent: 4, trackerPriority: 'background' },
   retransmission: { rank: 3, maxAirtimePercent: 4, trackerPriority: 'background' }
 }
 

@@ -15,6 +15,7 @@ import {
 } from './outgoingItems'
 import { createProber } from './prober'
 import { createRetransmitter } from './retransmitter'
+import { createSummaryScheduler } from './summaryScheduler'
 import {
   ANSWER_DELAY,
   MAX_GAP_REQUEST_COUNT,
@@ -45,16 +46,9 @@ export function createRadioSync(context, queue, group) {
 
   const batcher = createBatcher(PRIORITIES.receipt)
   const retransmitter = createRetransmitter(context, createBatcher)
-  const prober = createProber({
-    clock,
-    crypto,
-    batcher,
-    retransmitter,
-    loadState,
-    getMembers,
-    queueSummary,
-    ownMemberId: group.memberId
-  })
+  const dependencies = { clock, crypto, batcher, loadState, getMembers }
+  const prober = createProber({ ...dependencies, retransmitter })
+  const summaryScheduler = createSummaryScheduler({ ...dependencies, queueSummary, ownMemberId: group.memberId })
 
   /** Counts one more request for `key`, and returns whether it is within `maxCount`. */
   function countRequest(key, maxCount) {
@@ -143,12 +137,12 @@ export function createRadioSync(context, queue, group) {
     if (!getMember(senderId)) return
     for (const record of records) recordHandlers[record.type]?.(record, { senderId, hopCount, messages })
     requestMissingProfile(senderId, hopCount)
-    prober.handleContact(getMember(senderId), hopCount)
+    await prober.handleContact(getMember(senderId), hopCount)
   }
 
-  function handleNodeHeard(nodeNumber, hopCount) {
+  async function handleNodeHeard(nodeNumber, hopCount) {
     const member = getMembers().find((candidate) => hasTracker(candidate) && candidate.nodeNumber === nodeNumber)
-    if (member) prober.handleContact(member, hopCount)
+    if (member) await prober.handleContact(member, hopCount)
   }
 
   return {
@@ -158,9 +152,16 @@ export function createRadioSync(context, queue, group) {
     handleMessagesChanged() {
       windowCache.clear()
       prober.handleMessagesChanged()
+      summaryScheduler.handleMessagesChanged()
     },
     readWindow: windowCache.read,
-    setEnabled: prober.setEnabled,
-    stop: prober.stop
+    setEnabled(isEnabled) {
+      prober.setEnabled(isEnabled)
+      summaryScheduler.setEnabled(isEnabled)
+    },
+    stop() {
+      prober.stop()
+      summaryScheduler.stop()
+    }
   }
 }

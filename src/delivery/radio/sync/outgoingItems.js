@@ -32,6 +32,12 @@ export const createReceiptsItem = ({ authorId, memberId, counter }, hopLimit) =>
   }
 })
 
+export const createSummaryRequestItem = (memberId) => ({
+  key: `probe:${memberId}`,
+  hopLimit: 0,
+  createRecords: () => [{ type: 'summaryRequest', memberId }]
+})
+
 /** Asks a member who may lack messages what it has. `isPending(message)` excludes those already on their way. */
 export const createProbeItem = (memberId, hopLimit, isPending) => ({
   key: `probe:${memberId}`,

@@ -1,112 +1,125 @@
-import { findDeliverable, findUnconfirmed, mayHaveTracker } from '../../../protocol/radioRules'
+import { findDeliverable, mayHaveTracker } from '../../../protocol/radioRules'
 import { getRandomDelay } from '../../../tools/random'
 import { createTask } from '../../../tools/task'
 import { createTimer } from '../../../tools/timer'
-import { createProbeItem, createReceiptRequestsItem } from './outgoingItems'
+import { createProbeItem, createSummaryRequestItem } from './outgoingItems'
 import {
   ANSWER_DELAY,
-  CONTACT_COOLDOWN_MS,
-  IDLE_SUMMARY_INTERVAL,
-  MAX_PROBE_AGE_MS,
-  MAX_SOS_PROBE_AGE_MS,
-  NEARBY_DURATION_MS,
-  NEARBY_PROBE_INTERVAL,
+  CONTACT_DURATION_MS,
+  CONTACT_RETRY_INTERVAL,
+  MAX_PUSHED_MESSAGE_COUNT,
+  MAX_SEARCH_DURATION_MS,
+  MAX_SOS_SEARCH_DURATION_MS,
   NO_DELAY,
-  PROBE_INTERVAL,
-  RECONNECTION_SUMMARY_DELAY,
-  RELAYED_CONTACT_COOLDOWN_MS,
-  SHARED_ANSWER_DELAY,
-  SUMMARY_INTERVAL
+  RECEIPT_WAIT_MS,
+  RECENT_CONTACT_MS,
+  RECENT_SEARCH_INTERVAL,
+  RELAYED_PROBE_COOLDOWN_MS,
+  SEARCH_INTERVAL,
+  SEPARATION_MS,
+  SHARED_ANSWER_DELAY
 } from './timing'
 
 /**
  * The part of radio sync that speaks first. A member who lacks a message cannot know it, so every holder
- * looks for the members without a receipt: on a timer, and when it hears one of them.
+ * searches for the members without a receipt. A link at the edge of range lasts a minute and loses most
+ * packets, so once such a member is heard the holder retransmits without waiting to be asked, and retries fast.
  */
-export function createProber({
-  clock,
-  crypto,
-  batcher,
-  retransmitter,
-  loadState,
-  getMembers,
-  queueSummary,
-  ownMemberId
-}) {
-  const probeTask = createTask(clock, probeMembers)
-  const summaryTask = createTask(clock, sendSummary)
-  const probeTimer = createTimer(clock, probeTask.request)
-  const summaryTimer = createTimer(clock, summaryTask.request)
-  const directContactTimes = new Map()
-  const contactProbeTimes = new Map()
+export function createProber({ clock, crypto, batcher, retransmitter, loadState, getMembers }) {
+  const searchTask = createTask(clock, searchForMembers)
+  const retryTask = createTask(clock, retryContacts)
+  const searchTimer = createTimer(clock, searchTask.request)
+  const retryTimer = createTimer(clock, retryTask.request)
+  const contactTimes = new Map()
+  const relayedProbeTimes = new Map()
   let isEnabled = false
-  let isIdle = false
-  let summaryCount = 0
 
   const getElapsedMs = (time = -Infinity) => Math.abs(clock.now() - time)
-  const isNearby = ({ memberId }) => getElapsedMs(directContactTimes.get(memberId)) < NEARBY_DURATION_MS
-  const isUrgent = ({ isSos, receivedAt }) =>
-    getElapsedMs(receivedAt) < (isSos ? MAX_SOS_PROBE_AGE_MS : MAX_PROBE_AGE_MS)
-  const startTimer = (timer, delayRange) => isEnabled && timer.start(getRandomDelay(crypto, delayRange))
+  const wasHeardWithin = ({ memberId }, durationMs) => getElapsedMs(contactTimes.get(memberId)) < durationMs
+  const isFresh = ({ isSos, receivedAt }) =>
+    getElapsedMs(receivedAt) < (isSos ? MAX_SOS_SEARCH_DURATION_MS : MAX_SEARCH_DURATION_MS)
 
-  function queueProbe(memberId, hopLimit, delayRange) {
-    batcher.add(createProbeItem(memberId, hopLimit, retransmitter.isPending), delayRange)
+  function startTimer(timer, delayRange) {
+    if (isEnabled && !timer.isRunning()) timer.start(getRandomDelay(crypto, delayRange))
   }
 
-  async function probeMembers() {
+  /** The messages that `member` has had the time to confirm, and has not. */
+  const findOverdue = (messages, member) =>
+    findDeliverable(messages, member).filter(({ receivedAt }) => getElapsedMs(receivedAt) >= RECEIPT_WAIT_MS)
+
+  function probe(member, hopLimit, delayRange) {
+    batcher.add(createProbeItem(member.memberId, hopLimit, retransmitter.isPending), delayRange)
+  }
+
+  /** Sends a few fresh messages unasked, or else only the question. */
+  function pushOrProbe(member, overdueMessages) {
+    const messages = overdueMessages.filter((message) => isFresh(message) && !retransmitter.isPending(message))
+    if (messages.length > 0) retransmitter.push(messages.slice(0, MAX_PUSHED_MESSAGE_COUNT), member.memberId)
+    else probe(member, 0, ANSWER_DELAY)
+  }
+
+  async function searchForMembers() {
     const { messages } = await loadState()
-    const members = getMembers()
-      .filter(mayHaveTracker)
-      .filter((member) => findDeliverable(messages, member).some((message) => isNearby(member) || isUrgent(message)))
+    const members = getMembers().filter(
+      (member) => mayHaveTracker(member) && findDeliverable(messages, member).some(isFresh)
+    )
     if (members.length === 0) return
-    members.forEach(({ memberId }) => queueProbe(memberId, 0, NO_DELAY))
-    startTimer(probeTimer, members.some(isNearby) ? NEARBY_PROBE_INTERVAL : PROBE_INTERVAL)
+
+    for (const member of members.filter((candidate) => findOverdue(messages, candidate).length > 0)) {
+      if (wasHeardWithin(member, SEPARATION_MS)) probe(member, 0, NO_DELAY)
+      else batcher.add(createSummaryRequestItem(member.memberId), NO_DELAY)
+    }
+    const isRecent = members.some((member) => wasHeardWithin(member, RECENT_CONTACT_MS))
+    startTimer(searchTimer, isRecent ? RECENT_SEARCH_INTERVAL : SEARCH_INTERVAL)
   }
 
-  async function sendSummary() {
+  async function retryContacts() {
     const { messages } = await loadState()
-    queueSummary(0, NO_DELAY)
-    batcher.add(createReceiptRequestsItem(ownMemberId, summaryCount++), NO_DELAY)
-    isIdle = getMembers()
-      .filter(({ source }) => source === 'app')
-      .every((member) => findUnconfirmed(messages, member).length === 0)
-    startTimer(summaryTimer, isIdle ? IDLE_SUMMARY_INTERVAL : SUMMARY_INTERVAL)
+    for (const member of getMembers().filter((candidate) => wasHeardWithin(candidate, CONTACT_DURATION_MS))) {
+      const overdueMessages = findOverdue(messages, member)
+      if (overdueMessages.every(retransmitter.isExhausted)) continue
+      pushOrProbe(member, overdueMessages)
+      startTimer(retryTimer, CONTACT_RETRY_INTERVAL)
+    }
+  }
+
+  function handleDirectContact(member, overdueMessages) {
+    const wasSeparated = !wasHeardWithin(member, SEPARATION_MS)
+    contactTimes.set(member.memberId, clock.now())
+    if (overdueMessages.length === 0) return
+    if (wasSeparated) pushOrProbe(member, overdueMessages)
+    else if (!retryTimer.isRunning()) probe(member, 0, ANSWER_DELAY)
+    startTimer(retryTimer, CONTACT_RETRY_INTERVAL)
+  }
+
+  function handleRelayedContact(member, overdueMessages, hopCount) {
+    if (overdueMessages.length === 0 || wasHeardWithin(member, SEPARATION_MS)) return
+    if (getElapsedMs(relayedProbeTimes.get(member.memberId)) < RELAYED_PROBE_COOLDOWN_MS) return
+    relayedProbeTimes.set(member.memberId, clock.now())
+    probe(member, hopCount, SHARED_ANSWER_DELAY)
   }
 
   return {
     /** Whether the group's radio is available. */
     setEnabled(value) {
-      if (isEnabled === value) return
       isEnabled = value
-      probeTimer.stop()
-      summaryTimer.stop()
-      startTimer(summaryTimer, RECONNECTION_SUMMARY_DELAY)
-      startTimer(probeTimer, NEARBY_PROBE_INTERVAL)
+      if (isEnabled) return startTimer(searchTimer, RECENT_SEARCH_INTERVAL)
+      searchTimer.stop()
+      retryTimer.stop()
     },
 
-    handleMessagesChanged() {
-      if (isIdle) startTimer(summaryTimer, SUMMARY_INTERVAL)
-      isIdle = false
-      if (!probeTimer.isRunning()) startTimer(probeTimer, NEARBY_PROBE_INTERVAL)
-    },
+    handleMessagesChanged: () => startTimer(searchTimer, RECENT_SEARCH_INTERVAL),
 
     /** A packet from the member's phone or tracker has arrived after `hopCount` relays. */
-    handleContact(member, hopCount) {
-      const isDirect = hopCount === 0
-      if (!isDirect && isNearby(member)) return
-      if (isDirect) directContactTimes.set(member.memberId, clock.now())
-
-      const key = `${member.memberId}:${isDirect}`
-      if (getElapsedMs(contactProbeTimes.get(key)) < (isDirect ? CONTACT_COOLDOWN_MS : RELAYED_CONTACT_COOLDOWN_MS))
-        return
-      contactProbeTimes.set(key, clock.now())
-      queueProbe(member.memberId, hopCount, isDirect ? ANSWER_DELAY : SHARED_ANSWER_DELAY)
-      if (isDirect && !probeTimer.isRunning()) startTimer(probeTimer, NEARBY_PROBE_INTERVAL)
+    async handleContact(member, hopCount) {
+      const overdueMessages = findOverdue((await loadState()).messages, member)
+      if (hopCount === 0) handleDirectContact(member, overdueMessages)
+      else handleRelayedContact(member, overdueMessages, hopCount)
     },
 
     stop() {
       isEnabled = false
-      for (const part of [probeTask, summaryTask, probeTimer, summaryTimer]) part.stop()
+      for (const part of [searchTask, retryTask, searchTimer, retryTimer]) part.stop()
     }
   }
 }

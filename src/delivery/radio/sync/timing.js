@@ -14,22 +14,30 @@ export const ANSWER_DELAY = createRange(1, 5)
 
 /** For an answer that any member could give. Whoever overhears it first stays silent. */
 export const SHARED_ANSWER_DELAY = createRange(6, 18)
-export const RETRANSMISSION_DELAY = createRange(1, 9)
+export const RETRANSMISSION_DELAY = createRange(1, 6)
 
-/** Between checks for members who lack a message: while one of them is in range, and otherwise. */
-export const NEARBY_PROBE_INTERVAL = createRange(30, 45)
-export const PROBE_INTERVAL = createRange(90, 150)
+/** A receipt is overdue this long after its message was stored. */
+export const RECEIPT_WAIT_MS = 30 * SECOND_MS
 
-/** A member counts as in range for this long after a packet that no node relayed. */
-export const NEARBY_DURATION_MS = 2 * MINUTE_MS
+/** Between searches for members who lack a message: when one of them was heard recently, and otherwise. */
+export const RECENT_SEARCH_INTERVAL = createRange(30, 50)
+export const SEARCH_INTERVAL = createRange(60, 100)
+export const RECENT_CONTACT_MS = 10 * MINUTE_MS
 
-/** A member is probed for this long after a message was stored. Older ones wait for a packet from that member or a summary. */
-export const MAX_PROBE_AGE_MS = 45 * MINUTE_MS
-export const MAX_SOS_PROBE_AGE_MS = DAY_MS
+/** A search lasts this long after a message was stored. Then it waits for a packet from the member, or a summary. */
+export const MAX_SEARCH_DURATION_MS = 40 * MINUTE_MS
+export const MAX_SOS_SEARCH_DURATION_MS = DAY_MS
 
-/** The least time between two probes that a member's packets trigger: direct ones, and relayed ones. */
-export const CONTACT_COOLDOWN_MS = MINUTE_MS
-export const RELAYED_CONTACT_COOLDOWN_MS = 10 * MINUTE_MS
+/** After a packet that no node relayed, its sender gets retries at this interval for this long. */
+export const CONTACT_RETRY_INTERVAL = createRange(10, 15)
+export const CONTACT_DURATION_MS = 45 * SECOND_MS
+
+/** A member who was not heard for this long is sent up to this many messages without being asked first. */
+export const SEPARATION_MS = 2 * MINUTE_MS
+export const MAX_PUSHED_MESSAGE_COUNT = 4
+
+/** The least time between two probes that other nodes have to relay. */
+export const RELAYED_PROBE_COOLDOWN_MS = 10 * MINUTE_MS
 
 /** Between summaries: while any receipt is missing, and otherwise. */
 export const SUMMARY_INTERVAL = createRange(450, 750)
@@ -39,8 +47,8 @@ export const RECONNECTION_SUMMARY_DELAY = createRange(10, 30)
 // Some gaps are permanent: a text too long for radio, a replaced SOS alert, a message from before the join.
 export const MAX_GAP_REQUEST_COUNT = 3
 export const MAX_PROFILE_REQUEST_COUNT = 10
-export const MAX_RETRANSMISSION_COUNT = 20
-export const RETRANSMISSION_COOLDOWN_MS = 12 * SECOND_MS
+export const MAX_RETRANSMISSION_COUNT = 40
+export const RETRANSMISSION_COOLDOWN_MS = 6 * SECOND_MS
 
 /** Up to this many receipt requests are cheaper than a summary request and its long answer. */
 export const MAX_TARGETED_REQUEST_COUNT = 3
