@@ -10,10 +10,10 @@ const SCREEN_MARGIN = 44
 const QUIET_ZONE = 18
 
 /** Black on white in both themes, because many scanners cannot read an inverted code. */
-export function QrCode({ value, label, size }) {
+export function QrCode({ value, label }) {
   const styles = useStyles(createStyles)
   const { width } = useSafeAreaFrame()
-  const outerSize = size ?? Math.min(MAX_SIZE, width - 2 * SCREEN_MARGIN)
+  const outerSize = Math.min(MAX_SIZE, width - 2 * SCREEN_MARGIN)
 
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
