@@ -24,8 +24,11 @@ import { getAccuracyRadius, listGridAnnotations } from './layout/scene'
 const DEFAULT_SIZE = { width: 280, height: 120 }
 
 // The pin stands above its position, and the scale and the caller's labels take the lower edge and the top right.
-const PADDING = { left: 40, right: 40, top: 40, bottom: 42 }
-const PADDING_WITH_OWN_ABOVE = { left: 76, right: 110, top: 12, bottom: 40 }
+const PADDINGS = {
+  pinOnly: { left: 0, right: 0, top: 40, bottom: 42 },
+  ownBelow: { left: 28, right: 130, top: 39, bottom: 46 },
+  ownAbove: { left: 28, right: 130, top: 12, bottom: 40 }
+}
 const FOOTER_HEIGHT = 36
 const CORNER_LABEL_SIZE = { width: 110, height: 40 }
 const PIN_CLEARANCE = { width: 28, height: 72 }
@@ -33,6 +36,11 @@ const MAX_OWN_DISTANCE_METERS = 5000
 
 // Its tip is at the origin.
 const PIN_PATH = 'M0 0C-4-7-12-14-12-22a12 12 0 1 1 24 0C12-14 4-7 0 0z'
+
+function getPadding(position, ownPosition) {
+  if (!ownPosition) return PADDINGS.pinOnly
+  return ownPosition.lat > position.lat ? PADDINGS.ownAbove : PADDINGS.ownBelow
+}
 
 /** A still picture of one position. Unlike a live map, it sends the position to nobody. */
 export const MapPreview = memo(function MapPreview({ position, memberId, isSos = false, ownPosition = null, style }) {
@@ -43,7 +51,7 @@ export const MapPreview = memo(function MapPreview({ position, memberId, isSos =
 
   const isOwnShown = ownPosition !== null && getDistanceMeters(ownPosition, position) <= MAX_OWN_DISTANCE_METERS
   const positions = isOwnShown ? [position, ownPosition] : [position]
-  const padding = isOwnShown && ownPosition.lat > position.lat ? PADDING_WITH_OWN_ABOVE : PADDING
+  const padding = getPadding(...positions)
   const camera = fitCamera(positions, { ...size, padding, maxZoom: DETAIL_ZOOM })
   const viewport = { ...size, camera }
   const points = positions.map((shownPosition) => projectPosition(viewport, shownPosition))

@@ -17,5 +17,5 @@ export function getMarkerColor(colors, marker) {
 /** The ground of the grid map, and the tint that each distance ring adds to it. */
 export const getGroundColors = ({ colors, dark }) =>
   dark
-    ? { ground: colors.secondaryContainer, ringTint: withOpacity(colors.tertiary, 0.03) }
-    : { ground: colors.primaryContainer, ringTint: withOpacity(colors.background, 0.3) }
+    ? { ground: colors.secondaryContainer, ringTint: withOpacity(colors.tertiary, 0.02) }
+    : { ground: colors.primaryContainer, ringTint: withOpacity(colors.background, 0.2) }

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { IconButton, SegmentedChoice, useIsCompact } from '../../../ui'
 
+const TOGGLE_STYLE = { minWidth: 190 }
+
 export function ViewToggle({ isList, onChange }) {
   const { t } = useTranslation()
   const isCompact = useIsCompact()
@@ -26,6 +28,7 @@ export function ViewToggle({ isList, onChange }) {
       ]}
       value={isList}
       onChange={onChange}
+      style={TOGGLE_STYLE}
     />
   )
 }

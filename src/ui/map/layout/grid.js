@@ -2,7 +2,7 @@ import { getBounds, getMetersPerDp, getWorldSize, projectPosition, wrapLongitude
 
 const MAX_MAJOR_SPACING_DP = 220
 const MINOR_LINES_PER_MAJOR = 5
-const RING_COUNT = 4
+const RING_COUNT = 6
 
 // Beyond this spacing a circle on the projection is no longer a line of equal distance.
 const MAX_RING_SPACING_METERS = 20_000
@@ -51,7 +51,7 @@ export function getScale(camera, maxLength) {
 
 /** Evenly spaced rings `{ meters, radius }` around `center`, innermost first. */
 export function getDistanceRings(viewport, center) {
-  const maxSpacing = (viewport.width + viewport.height) / 5
+  const maxSpacing = (viewport.width + viewport.height) / 6
   const spacing = getScale({ lat: center.lat, zoom: viewport.camera.zoom }, maxSpacing)
   if (spacing.meters > MAX_RING_SPACING_METERS) return []
   return Array.from({ length: RING_COUNT }, (_, index) => ({
