@@ -20,6 +20,7 @@ import { dataDeleted, selectAppStatus, statusChanged } from './store/app'
 import { createDatabase } from './store/db/database'
 import { eraseRemovedGroups, selectGroups } from './store/groups'
 import { loadGroup } from './store/messages'
+import { restoreCounters } from './store/outbox'
 import { profileChanged, selectLanguage } from './store/profile'
 import { createStorage } from './store/storage'
 import { createKeyring } from './store/storage/keyring'
@@ -61,6 +62,8 @@ export function createRuntime(platform) {
     database,
     api: createApi({ platform, keyring }),
     meshLink: createMeshLink(platform),
+    // Adding a group and erasing one must not overlap: both write the keys of the same id.
+    runGroupChange: createMutex(),
     flush: () => storage.flush(),
     announceDeparture: (groupId) => announceDeparture(context, groupId),
     resetRuntime: () => runExclusive(reset)
@@ -80,6 +83,7 @@ export function createRuntime(platform) {
     await storage.open()
     if (!selectLanguage(store.getState())) store.dispatch(profileChanged({ language: deviceLanguage }))
     await Promise.all(getGroupIds().map(keyring.loadGroupKeys))
+    await store.dispatch(restoreCounters())
     for (const groupId of getGroupIds()) await store.dispatch(loadGroup(groupId))
     // It writes, and a full disk must not keep the app from starting.
     store.dispatch(eraseRemovedGroups()).catch(console.warn)

@@ -30,11 +30,11 @@ export function createHttpClient({ platform: { config, clock, network }, keyring
   const client = createClient({ baseUrl: config.serverOrigin, fetch: (request) => network.fetch(request) })
 
   /** Runs `sendRequest(signal)` with a timeout, and returns the response body. */
-  async function request(sendRequest) {
+  async function request(sendRequest, timeoutMs = REQUEST_TIMEOUT_MS) {
     const controller = new AbortController()
     let result
     try {
-      result = await withTimeout(clock, sendRequest(controller.signal), REQUEST_TIMEOUT_MS)
+      result = await withTimeout(clock, sendRequest(controller.signal), timeoutMs)
     } catch (error) {
       controller.abort()
       throw new ApiError(`No response from the server: ${error.message}`)
@@ -49,9 +49,9 @@ export function createHttpClient({ platform: { config, clock, network }, keyring
   const getDeviceHeaders = () => ({ Authorization: formatAuthorization(keyring.getCredentials()) })
 
   /** Runs `sendRequest(options)` for a group. A server that does not know this device gets it registered first. */
-  async function requestGroup(groupId, sendRequest) {
+  async function requestGroup(groupId, sendRequest, timeoutMs) {
     const headers = { ...getDeviceHeaders(), 'X-Group-Token': toBase64url(keyring.getGroupKeys(groupId).accessToken) }
-    const send = () => request((signal) => sendRequest({ headers, signal }))
+    const send = () => request((signal) => sendRequest({ headers, signal }), timeoutMs)
     try {
       return await send()
     } catch (error) {
@@ -74,9 +74,15 @@ export function createHttpClient({ platform: { config, clock, network }, keyring
       if (stored?.id !== envelope.id) throw new ApiError(`The response does not confirm message ${envelope.id}`)
     },
 
-    async getEvents(groupId, afterSequence) {
-      const page = await requestGroup(groupId, (options) =>
-        client.GET('/groups/{groupId}/events', { params: { path: { groupId }, query: { afterSequence } }, ...options })
+    async getEvents(groupId, afterSequence, timeoutMs) {
+      const page = await requestGroup(
+        groupId,
+        (options) =>
+          client.GET('/groups/{groupId}/events', {
+            params: { path: { groupId }, query: { afterSequence } },
+            ...options
+          }),
+        timeoutMs
       )
       if (!isEventPage(page)) throw new ApiError(`The response after sequence ${afterSequence} is not an event page`)
       return { ...page, events: page.events.filter(isLogEvent) }

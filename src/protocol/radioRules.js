@@ -21,8 +21,6 @@ export function needsRadioCopy(message, members, now) {
   if (ageMs > MAX_TEXT_COPY_AGE_MS) return false
 
   const { pending, unconfirmable } = getReach(message, members)
-  const isCompanionText = message.counter === null
-  if (isCompanionText) return pending.some(mayHaveTracker)
   if (message.sosCounter !== null || unconfirmable.length > 0) return true
   if (message.isOwn) return ageMs <= IMMEDIATE_COPY_MS || pending.length > 0
 
@@ -35,13 +33,16 @@ export function needsRadioCopy(message, members, now) {
 export const needsSecondTextCopy = (message, members) =>
   message.state === 'queued' || getReach(message, members).unconfirmable.length > 0
 
+// History gets no receipts, and a failed message waits for its author's decision.
+const isShared = ({ isHistory, isFailed }) => !isHistory && !isFailed
+
 const getCounters = (messages) => messages.map(({ counter }) => counter)
 
 const filterByAuthor = (messages, authorId) => messages.filter(({ senderId }) => senderId === authorId)
 
-/** The counters of an author that this phone acknowledges. History gets no receipts. */
+/** The counters of an author that this phone acknowledges. */
 export const getHoldings = (messages, authorId) =>
-  toRanges(getCounters(filterByAuthor(messages, authorId).filter(({ isHistory }) => !isHistory)))
+  toRanges(getCounters(filterByAuthor(messages, authorId).filter(isShared)))
 
 /** The counters of an author that `memberId` is proven to have. */
 export const getProvenRanges = (messages, authorId, memberId) =>
@@ -61,7 +62,7 @@ export const findGap = (messages, { authorId, ranges }) =>
 /** The messages addressed to `member` with no proof of arrival. */
 export const findUnconfirmed = (messages, member) =>
   messages.filter(
-    (message) => !message.isHistory && isAddressee(member, message) && !message.holderIds.includes(member.memberId)
+    (message) => isShared(message) && isAddressee(member, message) && !message.holderIds.includes(member.memberId)
   )
 
 /** The unconfirmed messages that a retransmission could bring to `member`. */

@@ -14,10 +14,12 @@ export const createUnknownMember = (memberId) => ({
   lastPosition: null
 })
 
-// `joinedAt` and `createdAt` come from two phones' clocks. `firstSeenAt` and `receivedAt` both come from
-// this phone's, so a member who was known first counts whatever the other clocks say.
-const hadJoined = (member, message) =>
-  member.firstSeenAt <= message.receivedAt || toEpochSeconds(member.joinedAt) <= toEpochSeconds(message.createdAt)
+// `joinedAt` comes from the member's clock and `firstSeenAt` from this phone's, so a member who was known
+// before a message was written counts whatever its clock says. `createdAt` is rounded down to seconds.
+function hadJoined(member, { isOwn, createdAt, receivedAt }) {
+  const wasKnown = member.firstSeenAt <= (isOwn ? receivedAt : createdAt)
+  return wasKnown || toEpochSeconds(member.joinedAt) <= toEpochSeconds(createdAt)
+}
 
 /** Whether `message` was addressed to `member`, who is still in the group. */
 export const isAddressee = (member, message) =>

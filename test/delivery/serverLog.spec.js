@@ -4,7 +4,9 @@ import { leaveGroup } from '../../src/store/groups'
 import { selectMembers } from '../../src/store/members'
 import { selectChatSummary } from '../../src/store/messages'
 import { sendText } from '../../src/store/outbox'
+import { selectIncomingSosAlerts, startSos } from '../../src/store/sos'
 import { MINUTE_MS, SECOND_MS } from '../../src/tools/durations'
+import { delay } from '../../src/tools/timer'
 import { createGroupWorld, OFFLINE, ONLINE, readLastMessage, readLastReach } from '../support/groups'
 
 const postEnvelope = (phone, groupId, createCiphertext) =>
@@ -118,4 +120,37 @@ test('a member who has left no longer counts', async () => {
   await clock.advance(SECOND_MS)
 
   expect(await readLastReach(anna, groupId)).toBe('1/1')
+})
+
+describe('on a link that needs 100 seconds for a page', () => {
+  async function reconnectSlowly() {
+    const { clock, phones, groupId } = await createGroupWorld([ONLINE, OFFLINE])
+    const [anna, bruno] = phones
+    await anna.dispatch(sendText(groupId, 'Backlog'))
+    const { fetch } = bruno.platform.network
+    bruno.platform.network.fetch = async (request) => {
+      await delay(clock, 100 * SECOND_MS)
+      return fetch(request)
+    }
+    bruno.setInternet(true)
+    await clock.advance(20 * SECOND_MS)
+    return { clock, anna, bruno, groupId }
+  }
+
+  test('the backlog arrives', async () => {
+    const { clock, bruno, groupId } = await reconnectSlowly()
+
+    await clock.advance(5 * MINUTE_MS)
+
+    expect(await bruno.readBodies(groupId)).toEqual(['Backlog'])
+  })
+
+  test('a new SOS shows before the backlog', async () => {
+    const { clock, anna, bruno, groupId } = await reconnectSlowly()
+
+    await anna.dispatch(startSos(groupId))
+    await clock.advance(SECOND_MS)
+
+    expect(bruno.select(selectIncomingSosAlerts)).toHaveLength(1)
+  })
 })

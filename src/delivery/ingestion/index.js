@@ -7,6 +7,7 @@ import { ingestMessage } from './ingestMessage'
 export * from './ingestControl'
 export * from './ingestMessage'
 export * from './ingestReceipts'
+export * from './reportUnsavedSos'
 
 export function ingestPayload(transaction, payload, options) {
   const ingest = isMessagePayload(payload) ? ingestMessage : ingestControl

@@ -5,7 +5,7 @@ import { foregroundChanged } from '../../store/app'
 import { internetChanged, syncRequested } from '../../store/connectivity'
 import { groupAdded, groupRemoved, selectGroup, selectGroups } from '../../store/groups'
 import { membersChanged, positionReportRequested } from '../../store/members'
-import { messagesChanged } from '../../store/messages'
+import { messagesArrived, messagesChanged } from '../../store/messages'
 import { messageComposed, unsavedSosComposed } from '../../store/outbox'
 import { selectIsOnboarded } from '../../store/profile'
 import { toBase64url } from '../../tools/bytes'
@@ -69,14 +69,15 @@ export function startInternetService(context) {
     groupWorkers.get(groupId)?.receipts.sendNew()
   }
 
-  // Neither kind is stored, so a failure is final. The next report or SOS repeat replaces it.
-  function uploadOnce(groupId, payload, id) {
-    if (socket.isOnline() && groupWorkers.has(groupId)) uploader.uploadPayload(groupId, payload, id).catch(() => {})
-  }
-
+  // A report is not stored, so a failure is final. The next report replaces it.
   function reportPosition({ payload: { groupId, position } }) {
     const group = selectGroup(store.getState(), groupId)
-    if (group) uploadOnce(groupId, createPositionPayload(group.memberId, position))
+    if (!group || !socket.isOnline()) return
+    uploader.uploadPayload(groupId, createPositionPayload(group.memberId, position)).catch(() => {})
+  }
+
+  function handleArrivedMessages({ payload: { messages } }) {
+    if (messages.some(({ sosCounter }) => sosCounter !== null)) uploader.requestNow()
   }
 
   selectGroups(store.getState()).forEach(addGroup)
@@ -90,10 +91,8 @@ export function startInternetService(context) {
     startListening({ matcher: isAnyOf(messagesChanged, membersChanged), effect: handleGroupChange }),
     startListening({ actionCreator: messageComposed, effect: handleComposedMessage }),
     startListening({ actionCreator: positionReportRequested, effect: reportPosition }),
-    startListening({
-      actionCreator: unsavedSosComposed,
-      effect: ({ payload: { groupId, payload, id } }) => uploadOnce(groupId, payload, id)
-    }),
+    startListening({ actionCreator: messagesArrived, effect: handleArrivedMessages }),
+    startListening({ actionCreator: unsavedSosComposed, effect: ({ payload }) => uploader.queueUnsavedSos(payload) }),
     startListening({
       predicate: (action) => syncRequested.match(action) || (foregroundChanged.match(action) && action.payload),
       effect: socket.probe

@@ -1,14 +1,18 @@
+import { REQUEST_TIMEOUT_MS } from '../../api/httpClient'
 import { decryptEnvelope } from '../../protocol/envelope'
+import { selectHasWriteFailure } from '../../store/app'
 import { readCursor, saveCursor } from '../../store/db/cursors'
 import { requeueUploads } from '../../store/db/outgoingMessages'
 import { requeueReceipts } from '../../store/db/receipts'
 import { updateMember } from '../../store/members'
 import { updateGroup } from '../../store/messages'
-import { DAY_MS, toEpochSeconds } from '../../tools/durations'
+import { getBackoffDelay } from '../../tools/backoff'
+import { DAY_MS, MINUTE_MS, toEpochSeconds } from '../../tools/durations'
 import { createTask } from '../../tools/task'
-import { ingestLoggedReceipts, ingestPayload } from '../ingestion'
+import { ingestLoggedReceipts, ingestPayload, reportUnsavedSos } from '../ingestion'
 
 const LOG_RETENTION_MS = 30 * DAY_MS
+const FETCH_TIMEOUT = { baseMs: REQUEST_TIMEOUT_MS, maxMs: 3 * MINUTE_MS }
 const MAX_BUFFERED_EVENT_COUNT = 200
 
 /** The buffered `events` that follow `sequence` without a gap. */
@@ -32,17 +36,26 @@ async function requeueAfterRestore(transaction) {
  * Stores one group's server log in sequence order. The socket is best effort, so a skipped sequence or
  * a head that differs from the cursor is settled over HTTP. The cursor is committed with the events it covers.
  */
-export function createLogReader({ platform, store, api, keyring, database }, groupId) {
+export function createLogReader(context, groupId) {
+  const { platform, store, api, keyring, database } = context
+  const { key } = keyring.getGroupKeys(groupId)
   const bufferedEvents = new Map()
   const task = createTask(platform.clock, readLog)
   let reportedHead = null
+  let fetchFailureCount = 0
+
+  const decryptEvent = ({ id, ciphertext }) => decryptEnvelope(platform.crypto, { key, groupId, id, ciphertext })
+
+  function reportUnsaved(events) {
+    const payloads = events.filter(({ type }) => type === 'message').map(decryptEvent)
+    reportUnsavedSos(context, { groupId, payloads, route: 'internet' })
+  }
 
   async function ingestEvent(transaction, event, cursor) {
     const storedAt = Date.parse(event.storedAt)
     if (event.type === 'receipt') return ingestLoggedReceipts(transaction, event.receipts, storedAt)
 
-    const { key } = keyring.getGroupKeys(groupId)
-    const payload = decryptEnvelope(platform.crypto, { key, groupId, id: event.id, ciphertext: event.ciphertext })
+    const payload = decryptEvent(event)
     if (!payload) return
     const { joinedAt } = transaction.group
     const predatesJoin = payload.t < toEpochSeconds(joinedAt) && storedAt < joinedAt
@@ -50,13 +63,18 @@ export function createLogReader({ platform, store, api, keyring, database }, gro
     await ingestPayload(transaction, payload, { route: 'internet', isHistory })
   }
 
-  const storeEvents = (events, cursor) =>
-    store.dispatch(
-      updateGroup(groupId, async (transaction) => {
-        for (const event of events) await ingestEvent(transaction, event, cursor)
-        await saveCursor(transaction.query, groupId, cursor)
-      })
-    )
+  async function storeEvents(events, cursor) {
+    const ingestEvents = async (transaction) => {
+      for (const event of events) await ingestEvent(transaction, event, cursor)
+      await saveCursor(transaction.query, groupId, cursor)
+    }
+    try {
+      await store.dispatch(updateGroup(groupId, ingestEvents))
+    } catch (error) {
+      reportUnsaved(events)
+      throw error
+    }
+  }
 
   async function restartLog({ logEpoch, headSequence }) {
     bufferedEvents.clear()
@@ -68,11 +86,21 @@ export function createLogReader({ platform, store, api, keyring, database }, gro
     )
   }
 
+  /** A full page can take minutes on a weak signal, so each failure doubles the timeout until the head is reached. */
+  async function fetchPage(afterSequence) {
+    try {
+      return await api.getEvents(groupId, afterSequence, getBackoffDelay(fetchFailureCount + 1, FETCH_TIMEOUT))
+    } catch (error) {
+      fetchFailureCount += 1
+      throw error
+    }
+  }
+
   async function fetchToHead(isStopped) {
     for (;;) {
       const cursor = await readCursor(database.query, groupId)
       if (isStopped() || !api.socket.isOnline()) return
-      const page = await api.getEvents(groupId, cursor?.sequence ?? 0)
+      const page = await fetchPage(cursor?.sequence ?? 0)
       if (isStopped()) return
 
       if (cursor && (page.logEpoch !== cursor.logEpoch || page.headSequence < cursor.sequence)) {
@@ -81,8 +109,9 @@ export function createLogReader({ platform, store, api, keyring, database }, gro
       }
       const historySequence = cursor?.historySequence ?? page.headSequence
       await storeEvents(page.events, { logEpoch: page.logEpoch, sequence: page.lastSequence, historySequence })
-      if (page.lastSequence >= page.headSequence) return
+      if (page.lastSequence >= page.headSequence) break
     }
+    fetchFailureCount = 0
   }
 
   /** Stores the buffered events that continue the log. Returns the cursor after them. */
@@ -113,6 +142,8 @@ export function createLogReader({ platform, store, api, keyring, database }, gro
     handleEvent(event) {
       // An event that is not buffered leaves a gap, which the next event or head reveals.
       if (bufferedEvents.size < MAX_BUFFERED_EVENT_COUNT) bufferedEvents.set(event.sequence, event)
+      // An SOS does not wait for a full disk or for a slow backlog.
+      if (selectHasWriteFailure(store.getState()) || fetchFailureCount > 0) reportUnsaved([event])
       task.request()
     },
     /** `head` is `{ logEpoch, headSequence }` from a `joined` or `pong` frame. */

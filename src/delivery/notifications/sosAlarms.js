@@ -3,7 +3,7 @@ import { groupRemoved, selectGroup } from '../../store/groups'
 import { messagesArrived } from '../../store/messages'
 import { selectIsSosAnnounced, sosAnnounced, TEST_ALARM_DELAY_SECONDS, testAlarmRequested } from '../../store/readiness'
 import { selectIncomingSosAlerts } from '../../store/sos'
-import { SECOND_MS } from '../../tools/durations'
+import { HOUR_MS, SECOND_MS } from '../../tools/durations'
 import { watchSelector } from '../watchSelector'
 import { getSenderName } from './senderName'
 import { getMessagePrefix } from './tray'
@@ -11,6 +11,9 @@ import { getMessagePrefix } from './tray'
 const ALARM_PREFIX = 'sos:'
 const TEST_ALARM_ID = 'sosTest'
 const ALARM_VIBRATION_MS = [600, 300, 600, 300, 600]
+
+// A new member reads the log page by page, so an old alert can arrive long before its cancel. It gets only the banner.
+const MAX_HISTORY_ALARM_AGE_MS = HOUR_MS
 
 const getAlarmId = ({ groupId, memberId }) => `${ALARM_PREFIX}${groupId}:${memberId}`
 
@@ -22,8 +25,9 @@ export function startSosAlarms(context, tray) {
   const { platform, store, startListening } = context
   const { t } = context.i18n
 
-  function raiseAlarm({ groupId, memberId, sosCounter }) {
+  function raiseAlarm({ groupId, memberId, sosCounter, sentAt, message }) {
     const state = store.getState()
+    if (message.isHistory && platform.clock.now() - sentAt > MAX_HISTORY_ALARM_AGE_MS) return
     if (selectIsSosAnnounced(state, { groupId, memberId, sosCounter })) return
 
     platform.haptics.vibrate(ALARM_VIBRATION_MS)

@@ -19,6 +19,10 @@ export function getNodeName(node) {
   return name && truncateUtf8(name, MAX_NODE_NAME_BYTE_LENGTH)
 }
 
+async function storeMessage(transaction, payload) {
+  return { ...(await ingestMessage(transaction, payload, { route: 'radio' })), payload }
+}
+
 /** Records that a companion was heard. Returns its memberId. */
 async function updateCompanion(transaction, packet, node) {
   const { now } = transaction
@@ -40,7 +44,7 @@ async function receiveCompanionText(transaction, packet, node, text) {
   // A reply or a reaction is the only proof that a companion has a message.
   const answeredId = packet.replyId && (await findPacketMessageId(query, group.id, packet.replyId))
   if (answeredId) await ingestRadioReceipts(transaction, memberId, [answeredId])
-  if (packet.isReaction || text.trim() === '') return
+  if (packet.isReaction || text.trim() === '') return null
 
   const payload = createPayload({
     b: text,
@@ -49,20 +53,18 @@ async function receiveCompanionText(transaction, packet, node, text) {
     k: 'r',
     n: getNodeName(node) ?? undefined
   })
-  await ingestMessage(transaction, payload, { route: 'radio' })
+  return storeMessage(transaction, payload)
 }
 
-/** Returns `{ id, isNew, payload }` for a member's message, and null for a companion's text. */
+/** Returns the stored message as `{ id, isNew, payload }`, or null for a reaction or a blank text. */
 export async function receiveText(transaction, packet, node) {
   const text = decodeUtf8(packet.payload)
   const payload = decodePayload(text)
-  if (!payload || !isMessagePayload(payload)) {
-    await receiveCompanionText(transaction, packet, node, text)
-    return null
-  }
-  const { id, isNew } = await ingestMessage(transaction, payload, { route: 'radio' })
-  await insertRadioPacket(transaction.query, transaction.group.id, packet.packetId, id)
-  return { id, isNew, payload }
+  if (!payload || !isMessagePayload(payload)) return receiveCompanionText(transaction, packet, node, text)
+
+  const message = await storeMessage(transaction, payload)
+  await insertRadioPacket(transaction.query, transaction.group.id, packet.packetId, message.id)
+  return message
 }
 
 /** A position belongs to the member whose tracker sent it, or else to a companion. */
@@ -98,8 +100,7 @@ export async function receiveFrame(transaction, frame, { receivedAt, readCachedW
   const { query, group, now } = transaction
   const messages = []
   for (const { type, payload } of frame.records.filter((record) => record.payload)) {
-    if (type === 'message')
-      messages.push({ ...(await ingestMessage(transaction, payload, { route: 'radio' })), payload })
+    if (type === 'message') messages.push(await storeMessage(transaction, payload))
     else await ingestControl(transaction, payload, { route: 'radio' })
   }
   await updateOtherMember(transaction, frame.senderId, 'radio', (member) =>

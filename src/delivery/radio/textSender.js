@@ -1,6 +1,5 @@
 import { derivePacketId } from '../../protocol/identifiers'
 import { encodePayload } from '../../protocol/payload'
-import { encodeFrame } from '../../protocol/radioFrames'
 import { needsRadioCopy, needsSecondTextCopy } from '../../protocol/radioRules'
 import { selectHasGroupRadio } from '../../store/connectivity'
 import { confirmRoute, readMessagesById } from '../../store/db/messages'
@@ -13,10 +12,11 @@ import {
   readRadioQueue,
   removeFromRadioQueue
 } from '../../store/db/outgoingMessages'
+import { MAX_SYNC_AGE_MS } from '../../store/db/syncWindow'
 import { selectMembers } from '../../store/members'
 import { updateGroup } from '../../store/messages'
 import { encodeUtf8 } from '../../tools/bytes'
-import { DAY_MS, SECOND_MS } from '../../tools/durations'
+import { SECOND_MS } from '../../tools/durations'
 import { getRandomDelay, getRandomUint32 } from '../../tools/random'
 import { createTask } from '../../tools/task'
 import { PRIORITIES } from './transmitQueue'
@@ -64,10 +64,6 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
       changedIds.add(id)
       return null
     }
-    // Companions have seen a companion's text, or should not get it back from a member.
-    if (payload.k === 'r')
-      return { port: 'private', payload: encodeFrame(group.memberId, [{ type: 'message', payload }]) }
-
     await countAttempt(query, id)
     const packetId = await reservePacketId(query, id)
     return { port: 'text', payload: encodeUtf8(encodePayload(payload)), packetId, wantAck: true }
@@ -109,7 +105,7 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
   }
 
   async function readEntries() {
-    const entries = await readRadioQueue(database.query, group.id, clock.now() - DAY_MS)
+    const entries = await readRadioQueue(database.query, group.id, clock.now() - MAX_SYNC_AGE_MS)
     const excessEntries = new Set(entries.filter(({ isOwn, isSos }) => !isOwn && !isSos).slice(0, -MAX_FORWARD_COUNT))
     if (excessEntries.size === 0) return entries
 
@@ -145,12 +141,6 @@ export function createTextSender({ platform: { clock, crypto }, store, database 
       hasSecondCopies = false
       hasHeardNode = true
       task.request()
-    },
-    /** Transmits an SOS that has no row. */
-    sendUnsaved(payload) {
-      const packet = { port: 'text', payload: encodeUtf8(encodePayload(payload)), wantAck: true, onSent: () => {} }
-      queue.remove(`unsaved:${group.id}`)
-      queue.add({ key: `unsaved:${group.id}`, groupId: group.id, priority: PRIORITIES.sos, prepare: () => packet })
     },
     stop: task.stop
   }

@@ -16,6 +16,7 @@ export const PRIORITIES = {
 
 const BUDGET_CHECK_INTERVAL_MS = 30 * SECOND_MS
 const DUTY_CYCLE_RETRY_MS = 30 * SECOND_MS
+const STORAGE_RETRY_MS = 60 * SECOND_MS
 // After a packet, the channel is left to the other trackers for this many times its airtime.
 const PAUSE_AIRTIME_FACTOR = 2
 
@@ -83,6 +84,21 @@ export function createTransmitQueue({ platform: { clock }, store, keyring, meshL
     await onSent(result)
   }
 
+  async function runJob(job) {
+    try {
+      await transmit(job)
+    } catch (error) {
+      // A refusal concerns every job. A storage failure concerns this one, and must not hold up an unsaved SOS.
+      if (error.reason) throw error
+      console.warn(`Radio job ${job.key} failed:`, error)
+      if (jobs.get(job.key) === job) job.timer.start(STORAGE_RETRY_MS)
+      return
+    }
+    if (jobs.get(job.key) !== job) return
+    jobs.delete(job.key)
+    job.onFinished?.()
+  }
+
   async function transmitDueJobs({ isStopped }) {
     while (!isStopped()) {
       const dueJobs = listDueJobs()
@@ -95,9 +111,7 @@ export function createTransmitQueue({ platform: { clock }, store, keyring, meshL
         return budgetTimer.start(BUDGET_CHECK_INTERVAL_MS)
       }
 
-      await transmit(job)
-      if (jobs.get(job.key) === job) jobs.delete(job.key)
-      job.onFinished?.()
+      await runJob(job)
     }
   }
 

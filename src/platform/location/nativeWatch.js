@@ -2,6 +2,7 @@ import { NativeModules, Platform } from 'react-native'
 import Geolocation, { PositionError } from 'react-native-geolocation-service'
 
 import { SECOND_MS } from '../../tools/durations'
+import { getGeoidHeightMeters } from '../../tools/geoid'
 import { createTimer } from '../../tools/timer'
 
 // On Android the library starts asynchronously, and a stop that overtakes the start leaves the GPS on.
@@ -30,6 +31,11 @@ function getErrorReason({ code, message }) {
   return Platform.OS === 'ios' && message !== IOS_SERVICE_OFF_MESSAGE ? null : 'unavailable'
 }
 
+/** Android measures from the WGS 84 ellipsoid, which in Italy lies about 40 to 50 m below sea level. */
+function getSeaLevelAltitude({ latitude, longitude, altitude }) {
+  return Platform.OS === 'android' ? altitude - getGeoidHeightMeters({ lat: latitude, lon: longitude }) : altitude
+}
+
 /** The one watch that the library supports. `onFix` gets positions and `onError` gets reasons. */
 export function createNativeWatch({ clock, onFix, onError }) {
   let watchId = null
@@ -44,7 +50,7 @@ export function createNativeWatch({ clock, onFix, onError }) {
       lat: coords.latitude,
       lon: coords.longitude,
       // Both systems report an unknown value as 0 or a negative number.
-      altitude: coords.altitudeAccuracy > 0 ? coords.altitude : null,
+      altitude: coords.altitudeAccuracy > 0 ? getSeaLevelAltitude(coords) : null,
       accuracy: coords.accuracy > 0 ? coords.accuracy : null,
       // Android's updates are live but carry GPS time, and ages are measured with the phone's clock.
       at: Platform.OS === 'ios' ? Math.round(timestamp) : clock.now()

@@ -1,4 +1,4 @@
-import { decodeRadioMessageId } from '../../protocol/identifiers'
+import { decodeRadioMessageId, deriveMessageId } from '../../protocol/identifiers'
 import { encodePayload, getPayloadPosition, isTooLongForRadio, MESSAGE_KINDS } from '../../protocol/payload'
 import { MAX_TEXT_COPY_AGE_MS } from '../../protocol/radioRules'
 import { MINUTE_MS, SECOND_MS } from '../../tools/durations'
@@ -49,6 +49,25 @@ function toMessage(row) {
     sosCounter: row.sos_counter,
     sos: null
   }
+}
+
+/** The Message for another member's `payload` that has no row. */
+export function toUnsavedMessage({ groupId, payload, route, receivedAt }) {
+  const { senderId, counter } = decodeRadioMessageId(payload.i)
+  return toMessage({
+    id: deriveMessageId(groupId, payload),
+    group_id: groupId,
+    sender_id: senderId,
+    counter,
+    kind: MESSAGE_KINDS[payload.k],
+    sos_counter: payload.x ?? null,
+    payload: encodePayload(payload),
+    created_at: payload.t * SECOND_MS,
+    received_at: receivedAt,
+    [`via_${route}`]: 1,
+    state: 'sent',
+    receipts: '[]'
+  })
 }
 
 /** The stored messages that match `whereSql` (which may end in ORDER BY and LIMIT), in arrival order. */
@@ -117,7 +136,7 @@ export async function insertMessage(
       ...toRouteColumns(route),
       route ? 'sent' : 'queued',
       Number(route !== 'internet'),
-      Number(route !== 'radio' && isRecent && !isHistory && !isTooLongForRadio(payload))
+      Number(route !== 'radio' && payload.k !== 'r' && isRecent && !isHistory && !isTooLongForRadio(payload))
     ]
   )
   if (rows.length > 0 && payload.x !== undefined) await dequeueSosAlerts(query, [groupId, senderId, payload.x])

@@ -1,6 +1,6 @@
 export { default } from './groupsSlice'
 export * from './groupsSlice'
 export * from './actions/addGroup'
-export * from './actions/eraseRemovedGroups'
+export { eraseRemovedGroups } from './actions/eraseRemovedGroups'
 export * from './actions/getInviteLink'
 export * from './actions/leaveGroup'

@@ -9,6 +9,9 @@ const EMPTY_SUMMARY = { lastMessage: null, unreadCount: 0 }
 /** Other members' messages, `{ groupId, messages }`, after their first ingestion has been committed. */
 export const messagesArrived = createAction('messages/messagesArrived')
 
+/** An SOS alert or cancel, `{ groupId, payload, route, receivedAt }`, that arrived and could not be stored. */
+export const unsavedSosReceived = createAction('messages/unsavedSosReceived')
+
 const findFirstUnreadId = (rows) => rows.find(({ isUnread }) => isUnread)?.id ?? null
 
 function storeRows(state, rows) {

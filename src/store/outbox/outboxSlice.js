@@ -15,6 +15,9 @@ const outboxSlice = createSlice({
       state.counters[groupId] = counter
       state.entries.push({ groupId, id, payload, composedAt })
     },
+    countersSkipped(state, { payload: { groupId, count } }) {
+      state.counters[groupId] = (state.counters[groupId] ?? 0) + count
+    },
     entryRestored(state, { payload: entry }) {
       state.entries.push(entry)
     },
@@ -32,7 +35,7 @@ const outboxSlice = createSlice({
 
 export default outboxSlice.reducer
 
-export const { entryRemoved, entryRestored, messageComposed } = outboxSlice.actions
+export const { countersSkipped, entryRemoved, entryRestored, messageComposed } = outboxSlice.actions
 
 export const selectOutboxEntries = (state) => state.outgoing.outbox.entries
 export const selectNextCounter = (state, groupId) => (state.outgoing.outbox.counters[groupId] ?? 0) + 1

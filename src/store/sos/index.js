@@ -7,3 +7,4 @@ export * from './sosSlice'
 export * from './actions/sendSos'
 
 export default sosReducer
+export * from './mergeUnsavedAlerts'

@@ -1,15 +1,11 @@
 import { MINUTE_MS } from '../../tools/durations'
 import { toChatRows } from '../db/chatRows'
-import { readMessages } from '../db/messages'
+import { readMessages, SESSION_FILTER } from '../db/messages'
+import { getSentAt, toAlert } from './toAlert'
 
 export const SOS_REPLY_KEYS = ['on_my_way', 'called_112']
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS
-const SESSION_FILTER = 'group_id = ? AND sender_id = ? AND sos_counter = ?'
-
-// How far the author's clock was ahead of this phone's: a message cannot arrive before it is sent.
-const getClockLeadMs = (message) => Math.max(0, message.createdAt - message.receivedAt)
-const getSentAt = (message) => message.createdAt - getClockLeadMs(message)
 
 /** Each member's last reply of each kind. One that was written before the SOS and arrived late does not answer it. */
 async function readReplies(query, firstMessage) {
@@ -44,26 +40,7 @@ async function readSosAlert(query, groupId, memberId, sosCounter) {
   const lastMessage = newestAlert ?? cancel
   const [card] = await toChatRows(query, [lastMessage])
 
-  return {
-    key: session.join(':'),
-    groupId,
-    memberId,
-    sosCounter,
-    isOwn: lastMessage.isOwn,
-    counter: lastMessage.counter,
-    alertCount: card.sos?.alertCount ?? 0,
-    sentCount,
-    position: card.position && { ...card.position, at: card.position.at - getClockLeadMs(lastMessage) },
-    routes: card.routes,
-    startedAt: getSentAt(card),
-    sentAt: getSentAt(lastMessage),
-    updatedAt: lastMessage.receivedAt,
-    isCancelled: cancel !== null,
-    cancel,
-    /** For `getReach`: the newest alert, with the receipts of all alerts. */
-    message: { ...lastMessage, receipts: card.receipts },
-    replies: cancel ? [] : await readReplies(query, card)
-  }
+  return toAlert({ lastMessage, card, cancel, sentCount, replies: cancel ? [] : await readReplies(query, card) })
 }
 
 /**

@@ -2,6 +2,8 @@ import { createRandomUuid, deriveAccessToken, KEY_BYTE_LENGTH } from '../../prot
 import { fromBase64url, toBase64url } from '../../tools/bytes'
 
 const INSTALL_ITEM = 'install'
+// Present unless a message has left with a counter that was not stored. A full disk allows its removal, not a write.
+const EXACT_COUNTERS_ITEM = 'exactCounters'
 const getGroupItem = (groupId) => `group.${groupId}`
 
 /** Every key and secret. They are stored in the keychain only, and cached here for synchronous use. */
@@ -37,6 +39,10 @@ export function createKeyring({ secureStorage, crypto }) {
     getCredentials: () => ({ deviceUserId: install.deviceUserId, secret: install.secret }),
     getStateKey: () => fromBase64url(install.stateKey),
     getDatabaseKey: () => fromBase64url(install.databaseKey),
+
+    hasExactCounters: async () => (await secureStorage.get(EXACT_COUNTERS_ITEM)) !== null,
+    markCountersExact: () => secureStorage.set(EXACT_COUNTERS_ITEM, '1'),
+    markCountersInexact: () => secureStorage.remove(EXACT_COUNTERS_ITEM),
 
     async loadGroupKeys(groupId) {
       const keys = JSON.parse(await secureStorage.get(getGroupItem(groupId)))

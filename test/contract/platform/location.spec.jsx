@@ -3,6 +3,7 @@ import { createVirtualClock } from '../../../dev/fakes/clock'
 import { createFakeLocation } from '../../../dev/fakes/location'
 import { createFakePermissions } from '../../../dev/fakes/permissions'
 import { MINUTE_MS, SECOND_MS } from '../../../src/tools/durations'
+import { getGeoidHeightMeters } from '../../../src/tools/geoid'
 import { loadOnSystem } from './loadOnSystem'
 
 const TIMEOUT_MS = 20 * SECOND_MS
@@ -34,7 +35,10 @@ function createAdapter(os) {
     if (!receiver.isEnabled) return reportError(2, 'Location service is turned off')
     if (!receiver.position) return os === 'ios' && reportError(2, 'Unable to retrieve location')
 
-    const { lat, lon, altitude, accuracy } = receiver.position
+    const { lat, lon, accuracy } = receiver.position
+    // Android measures from the ellipsoid, and iOS from sea level.
+    const offset = os === 'android' ? getGeoidHeightMeters(receiver.position) : 0
+    const altitude = receiver.position.altitude && receiver.position.altitude + offset
     DeviceEventEmitter.emit('geolocationDidChange', {
       coords: { latitude: lat, longitude: lon, altitude: altitude ?? 0, altitudeAccuracy: altitude ? 5 : 0, accuracy },
       timestamp: clock.now() + receiver.clockErrorMs
@@ -65,7 +69,7 @@ describe.each([
   })
 
   it('returns a fix with its time', async () => {
-    expect(await getFix(location)).toEqual({ ...HUT, at: clock.now() })
+    expect(await getFix(location)).toEqual({ ...HUT, altitude: expect.closeTo(HUT.altitude), at: clock.now() })
   })
 
   it('reports an unknown altitude as null', async () => {

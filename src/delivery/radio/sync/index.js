@@ -58,15 +58,20 @@ export function createRadioSync(context, queue, group) {
 
   /** This phone's holdings of every author. It also tells the receivers who is in the group. */
   function queueSummary(hopLimit, delayRange) {
-    const others = getMembers().filter(({ source }) => source === 'app')
-    for (const { memberId } of [group, ...others]) batcher.add(createHoldingsItem(memberId, hopLimit), delayRange)
+    for (const { memberId } of [group, ...getMembers()]) batcher.add(createHoldingsItem(memberId, hopLimit), delayRange)
+  }
+
+  function requestProfile(memberId, hopLimit) {
+    const knownProfileAt = getMember(memberId)?.profileAt ?? null
+    if (countRequest(`profile:${memberId}:${knownProfileAt}`, MAX_PROFILE_REQUEST_COUNT)) {
+      batcher.add(createProfileRequestItem(memberId, knownProfileAt, hopLimit), SHARED_ANSWER_DELAY)
+    }
   }
 
   function requestMissingProfile(memberId, hopLimit) {
-    if (memberId === group.memberId || getMember(memberId)?.profileAt) return
-    if (countRequest(`profile:${memberId}`, MAX_PROFILE_REQUEST_COUNT)) {
-      batcher.add(createProfileRequestItem(memberId, hopLimit), SHARED_ANSWER_DELAY)
-    }
+    const member = getMember(memberId)
+    if (memberId !== group.memberId && member?.source !== 'radio' && !member?.profileAt)
+      requestProfile(memberId, hopLimit)
   }
 
   /** Members without a tracker confirm by internet, which the author of a radio message may not have. */
@@ -81,7 +86,7 @@ export function createRadioSync(context, queue, group) {
   /** A copy of a message has arrived, on either port. */
   function handleMessage({ id, isNew, payload }, hopCount) {
     retransmitter.handleCopy(id)
-    if (!isNew || payload.k === 'r') return
+    if (!isNew) return
     const radioMessageId = decodeRadioMessageId(payload.i)
     const delayRange = payload.x === undefined ? RECEIPT_DELAY : SOS_RECEIPT_DELAY
     batcher.add(createHoldingsItem(radioMessageId.senderId, hopCount), delayRange)
@@ -132,11 +137,12 @@ export function createRadioSync(context, queue, group) {
   }
 
   /** Answers a frame whose content has been stored. */
-  async function handleFrame({ senderId, records }, hopCount) {
+  async function handleFrame({ senderId, records }, { hopCount, nodeNumber }) {
     const { messages } = await loadState()
     if (!getMember(senderId)) return
     for (const record of records) recordHandlers[record.type]?.(record, { senderId, hopCount, messages })
-    requestMissingProfile(senderId, hopCount)
+    // The profile is missing, or its sender has changed trackers since.
+    if (getMember(senderId).nodeNumber !== nodeNumber) requestProfile(senderId, hopCount)
     await prober.handleContact(getMember(senderId), hopCount)
   }
 

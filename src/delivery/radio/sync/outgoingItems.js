@@ -80,9 +80,10 @@ export const createProfileItem = (memberId, hopLimit) => ({
   }
 })
 
-export const createProfileRequestItem = (memberId, hopLimit) => ({
+/** Asks for a member's profile, unless one newer than `knownProfileAt` arrives first. */
+export const createProfileRequestItem = (memberId, knownProfileAt, hopLimit) => ({
   key: `profileRequest:${memberId}`,
   hopLimit,
   createRecords: ({ members }) =>
-    findMember(members, memberId)?.profileAt ? [] : [{ type: 'profileRequest', memberId }]
+    findMember(members, memberId)?.profileAt > knownProfileAt ? [] : [{ type: 'profileRequest', memberId }]
 })

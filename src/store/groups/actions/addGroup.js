@@ -3,9 +3,9 @@ import { validateGroupName } from '../../../protocol/names'
 import { fromBase64url } from '../../../tools/bytes'
 import { recordEvent } from '../../statistics'
 import { groupAdded, groupRemoved, MAX_GROUP_COUNT, selectGroup, selectGroups } from '../groupsSlice'
-import { eraseRemovedGroups } from './eraseRemovedGroups'
+import { eraseGroupData } from './eraseRemovedGroups'
 
-function addGroup({ groupId, name, keyB64, radioChannelName, radioPskB64, region, preset }, eventName) {
+function storeGroup({ groupId, name, keyB64, radioChannelName, radioPskB64, region, preset }, eventName) {
   return async (dispatch, getState, { platform, keyring, flush }) => {
     if (selectGroup(getState(), groupId)) return groupId
     if (selectGroups(getState()).length >= MAX_GROUP_COUNT) {
@@ -13,10 +13,8 @@ function addGroup({ groupId, name, keyB64, radioChannelName, radioPskB64, region
     }
 
     // An earlier membership of the same group must be gone before its keys are stored again.
-    await dispatch(eraseRemovedGroups())
+    await dispatch(eraseGroupData())
     await keyring.saveGroupKeys(groupId, { keyB64, radioPskB64 })
-    // A second tap on Join may have added the group in the meantime.
-    if (selectGroup(getState(), groupId)) return groupId
 
     const memberId = createMemberId(platform.crypto)
     const joinedAt = platform.clock.now()
@@ -30,6 +28,10 @@ function addGroup({ groupId, name, keyB64, radioChannelName, radioPskB64, region
     dispatch(recordEvent(eventName))
     return groupId
   }
+}
+
+function addGroup(group, eventName) {
+  return (dispatch, getState, { runGroupChange }) => runGroupChange(() => dispatch(storeGroup(group, eventName)))
 }
 
 /** Creates a group with new keys, with or without a connection, and returns its id. */

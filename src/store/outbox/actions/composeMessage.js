@@ -1,7 +1,7 @@
 import { deriveMessageId, encodeRadioMessageId } from '../../../protocol/identifiers'
 import { createPayload, MESSAGE_KINDS } from '../../../protocol/payload'
 import { toEpochSeconds } from '../../../tools/durations'
-import { insertMessage } from '../../db/messages'
+import { insertMessage, readMessagesById } from '../../db/messages'
 import { selectGroup } from '../../groups/groupsSlice'
 import { updateGroup } from '../../messages/actions/updateGroup'
 import {
@@ -34,19 +34,26 @@ export function storeOutboxEntries() {
 }
 
 /**
- * Removes an entry that has no row, so that the user can send its text again. Returns false when the removal
- * cannot be written: the entry is then still durable, and stays queued.
+ * Removes an entry whose row could not be written, so that the user can send its text again. Returns false
+ * when the message will be sent after all: the removal cannot be written, or a concurrent send has stored the row.
  */
 function withdrawEntry(entry) {
-  return async (dispatch, getState, { flush }) => {
+  return async (dispatch, getState, { database, flush }) => {
     dispatch(entryRemoved(entry))
     try {
       await flush()
-      return true
     } catch {
       dispatch(entryRestored(entry))
       return false
     }
+    return (await readMessagesById(database.query, [entry.id])).length === 0
+  }
+}
+
+function sendUnsavedSos(entry) {
+  return async (dispatch, getState, { keyring }) => {
+    dispatch(unsavedSosComposed(entry))
+    await Promise.allSettled([keyring.markCountersInexact()])
   }
 }
 
@@ -70,7 +77,7 @@ export function composeMessage(groupId, fields) {
       isDurable = true
       await dispatch(storeOutboxEntries())
     } catch (error) {
-      if (sosCounter !== null) dispatch(unsavedSosComposed(entry))
+      if (sosCounter !== null) await dispatch(sendUnsavedSos(entry))
       else if (!isDurable) dispatch(entryRemoved(entry))
       else if (!(await dispatch(withdrawEntry(entry)))) return { id: entry.id, counter }
       throw error
