@@ -1,4 +1,4 @@
-// npm run screenshots -- [--topic NAME]… [--scene TEXT]… [--variant light|dark|small]…
+// npm run screenshots -- [--topic NAME]… [--scene TEXT]… [--variant light|dark|small]… [--language CODE]
 import fs from 'node:fs/promises'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
@@ -17,7 +17,8 @@ const { values: filters } = parseArgs({
   options: {
     topic: { type: 'string', multiple: true, default: allTopics },
     variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
-    scene: { type: 'string', multiple: true }
+    scene: { type: 'string', multiple: true },
+    language: { type: 'string' }
   }
 })
 
@@ -34,8 +35,8 @@ async function renderTopic({ browser, metroOrigin, topic }) {
   const bundle = await buildBundle(metroOrigin, `dev/screenshots/scenes/${topic}`)
 
   for (const variantName of filters.variant) {
-    const variant = VARIANTS[variantName]
-    const directory = `${GALLERY_DIRECTORY}/${topic}/${variantName}`
+    const variant = { ...VARIANTS[variantName], language: filters.language ?? VARIANTS[variantName].language }
+    const directory = `${GALLERY_DIRECTORY}/${topic}/${[variantName, filters.language].filter(Boolean).join('-')}`
     if (!filters.scene) await fs.rm(directory, { recursive: true, force: true })
 
     const { imagePaths, problems } = await runScenes({ browser, metroOrigin, bundle, variant, directory, isSelected })

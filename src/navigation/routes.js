@@ -7,6 +7,7 @@ import { GroupInfoScreen } from '../screens/GroupInfoScreen'
 import { GroupMapScreen } from '../screens/GroupMapScreen'
 import { InviteScreen } from '../screens/InviteScreen'
 import { JoinScreen } from '../screens/JoinScreen'
+import { LicensesScreen } from '../screens/LicensesScreen'
 import { NodeMapScreen } from '../screens/NodeMapScreen'
 import { RadioChannelScreen } from '../screens/RadioChannelScreen'
 import { ReadinessScreen } from '../screens/ReadinessScreen'
@@ -29,6 +30,7 @@ export const ROUTES = {
   GroupMap: GroupMapScreen,
   Invite: InviteScreen,
   Join: JoinScreen,
+  Licenses: LicensesScreen,
   NodeMap: NodeMapScreen,
   RadioChannel: RadioChannelScreen,
   Readiness: ReadinessScreen,

@@ -1,55 +1,28 @@
-import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { BottomSheet, Button, ListRow, SettingsSection, Text, usePlatform, useSingleFlight } from '../../../ui'
-import licenses from '../licenses.json'
+import { ListRow, SettingsSection, Text } from '../../../ui'
 
 export function LicenseSection() {
   const { t } = useTranslation()
-  const { links } = usePlatform()
-  const [openLicense, setOpenLicense] = useState(null)
-  const [openLicenseText] = useSingleFlight(() => links.open(`https://spdx.org/licenses/${openLicense.id}.html`), {
-    errorMessage: t('common:about.linkFailed')
-  })
+  const navigation = useNavigation()
 
   return (
-    <>
-      <SettingsSection title={t('common:about.licenses')} dividerInset={16}>
-        <Text color="onSurfaceVariant" style={styles.introduction}>
-          {t('common:about.ownLicense')}
-        </Text>
-        {licenses.map((license) => (
-          <ListRow
-            key={license.id}
-            title={license.name}
-            description={t('common:about.workCount', { count: license.works.length })}
-            onPress={() => setOpenLicense(license)}
-          />
-        ))}
-      </SettingsSection>
-      <BottomSheet visible={openLicense !== null} title={openLicense?.name} onDismiss={() => setOpenLicense(null)}>
-        <Button
-          variant="tonal"
-          size="medium"
-          icon="open-in-new"
-          label={t('common:about.readLicense')}
-          onPress={openLicenseText}
-        />
-        <SettingsSection dividerInset={16}>
-          {openLicense?.works.map((work) => (
-            <Text key={work} style={styles.work}>
-              {work}
-            </Text>
-          ))}
-        </SettingsSection>
-      </BottomSheet>
-    </>
+    <SettingsSection title={t('common:about.freeSoftware')} dividerInset={0}>
+      <Text color="onSurfaceVariant" style={styles.introduction}>
+        {t('common:about.ownLicense')}
+      </Text>
+      <ListRow
+        icon="scale-balance"
+        title={t('common:licenses.title')}
+        description={t('common:licenses.description')}
+        label={t('common:licenses.title')}
+        onPress={() => navigation.navigate('Licenses')}
+      />
+    </SettingsSection>
   )
 }
 
-const styles = StyleSheet.create({
-  introduction: { padding: 16 },
-  work: { paddingHorizontal: 16, paddingVertical: 10 }
-})
+const styles = StyleSheet.create({ introduction: { padding: 16 } })
