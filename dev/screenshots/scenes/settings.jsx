@@ -34,6 +34,13 @@ defineScenes({
     await world.clock.advance(10_000)
   },
 
+  async 'settings-discard'({ world, language, t, show, type, press }) {
+    await show(await world.addPhone({ name: 'Giulia', language }), 'Settings')
+    await press(t('common:settings.displayName'))
+    await type(t('common:displayName.label'), 'Giulia B.')
+    await press(t('common:actions.close'))
+  },
+
   async 'settings-fresh'({ world, language, show }) {
     const giulia = await world.addPhone({ name: 'Giulia', language })
     giulia.platform.permissions.setStatus('notifications', 'blocked')
@@ -41,14 +48,19 @@ defineScenes({
     await show(giulia, 'Settings')
   },
 
-  async about({ world, language, show, press, scroll, capture }) {
+  async about({ world, language, t, show, press, scroll, capture }) {
     await show(await world.addPhone({ name: 'Giulia', language }), 'About')
     await capture('top')
     await scroll(700)
     await capture('privacy')
     await scroll()
+    await capture('end')
+    await press(t('common:licenses.title'))
     await capture('licenses')
-    await press('Apache 2.0')
+    await press('abort-controller')
+    await capture('license')
+    await press(t('common:actions.close'))
+    await press('GPL-3.0-only')
   },
 
   async starting({ world, language, show }) {

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
@@ -8,6 +9,7 @@ import { createGroup } from '../../store/groups'
 import {
   AppHeader,
   Button,
+  DiscardGuard,
   EmblemCard,
   GroupAvatar,
   IconTile,
@@ -24,15 +26,18 @@ export function CreateGroupScreen({ navigation }) {
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
   const name = useValidatedText(validateGroupName)
+  const [createdGroupId, setCreatedGroupId] = useState(null)
 
   const [create, isCreating] = useSingleFlight(
-    async (groupName) => {
-      const groupId = await dispatch(createGroup(groupName))
-      navigation.replace('Invite', { groupId, isNewGroup: true })
-    },
+    async (groupName) => setCreatedGroupId(await dispatch(createGroup(groupName))),
     { errorMessages: { tooManyGroups: t('common:errors.tooManyGroups') } }
   )
   const handleSubmit = () => name.submit(create)
+
+  // In an effect, so that DiscardGuard is off before the screen is replaced.
+  useEffect(() => {
+    if (createdGroupId) navigation.replace('Invite', { groupId: createdGroupId, isNewGroup: true })
+  }, [createdGroupId, navigation])
 
   const facts = [
     { icon: 'qrcode', tone: 'primary', text: t('common:createGroup.invite') },
@@ -72,6 +77,7 @@ export function CreateGroupScreen({ navigation }) {
           </View>
         ))}
       </View>
+      <DiscardGuard hasChanges={name.text.trim() !== '' && !createdGroupId} />
     </Screen>
   )
 }

@@ -48,3 +48,27 @@ test('a failed save is reported and keeps the name', async () => {
   expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Via Test')
   consoleWarn.mockRestore()
 })
+
+test('going back with no name asks nothing', async () => {
+  await world.press('Back')
+
+  expect(screen.getByText('No groups yet')).toBeOnTheScreen()
+})
+
+test('going back with a name asks first, and "Keep editing" keeps it', async () => {
+  await world.type('Group name', 'Via Test')
+
+  await world.press('Back')
+  await world.press('Keep editing')
+
+  expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Via Test')
+})
+
+test('"Discard" closes the screen', async () => {
+  await world.type('Group name', 'Via Test')
+
+  await world.press('Back')
+  await world.press('Discard')
+
+  expect(screen.getByText('No groups yet')).toBeOnTheScreen()
+})

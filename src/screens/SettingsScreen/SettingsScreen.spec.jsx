@@ -28,6 +28,29 @@ test('a new display name shows in its row', async () => {
   expect(screen.getByRole('button', { name: 'Display name' })).toHaveTextContent(/Giulia B\./)
 })
 
+test('closing the name sheet after an edit asks first, and "Keep editing" restores the text', async () => {
+  await showSettings()
+  await world.press(/Display name/)
+  await world.type('What does your group call you?', 'Giulia B.')
+
+  await world.press('Close')
+  await world.press('Keep editing')
+
+  expect(screen.getByLabelText('What does your group call you?')).toHaveDisplayValue('Giulia B.')
+})
+
+test('a discarded name does not return when the sheet opens again', async () => {
+  await showSettings()
+  await world.press(/Display name/)
+  await world.type('What does your group call you?', 'Giulia B.')
+
+  await world.press('Close')
+  await world.press('Discard')
+  await world.press(/Display name/)
+
+  expect(screen.getByLabelText('What does your group call you?')).toHaveDisplayValue('Giulia')
+})
+
 test('a new language applies at once', async () => {
   await showSettings()
 
@@ -85,6 +108,37 @@ test('deleting with no route names the groups that will not know', async () => {
   await world.press('Delete all local data')
 
   expect(screen.getByText(/No connection to Alta Via 1, Via degli Dei/)).toBeOnTheScreen()
+})
+
+test('deleting with no route reports afterwards that the groups were not told', async () => {
+  await world.createGroup('Via Test', [phone, await world.addPhone({ name: 'Marco' })])
+  phone.setInternet(false)
+  await showSettings()
+
+  await world.press('Delete all local data')
+  await world.press('Delete everything')
+  await world.advance(MINUTE_MS)
+
+  expect(screen.getByText(/Not every group could be told that you left/)).toBeOnTheScreen()
+})
+
+test('the delete dialog says that a connected tracker loses its channels', async () => {
+  await world.addTracker(phone)
+  await showSettings()
+
+  await world.press('Delete all local data')
+
+  expect(screen.getByText(/also removed from your tracker/)).toBeOnTheScreen()
+})
+
+test('the delete dialog says that a disconnected tracker keeps its channels', async () => {
+  await world.addTracker(phone)
+  phone.tracker.powerOff()
+  await showSettings()
+
+  await world.press('Delete all local data')
+
+  expect(screen.getByText(/not connected, so it keeps your groups’ radio channels/)).toBeOnTheScreen()
 })
 
 test('About says what the server can see', async () => {

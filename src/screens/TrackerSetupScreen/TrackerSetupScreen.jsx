@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 
 import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { DEFAULT_REGION, SETUP_REGIONS } from '../../protocol/meshtastic/regions'
 import { SETUP_STEPS } from '../../protocol/meshtastic/setup'
@@ -10,7 +10,7 @@ import { validateDisplayName } from '../../protocol/names'
 import { selectGroups } from '../../store/groups'
 import { selectProfile } from '../../store/profile'
 import { selectSetupStep, selectTracker, setUpTracker } from '../../store/tracker'
-import { AppHeader, Button, useSingleFlight } from '../../ui'
+import { AppHeader, Button, DiscardGuard, useSingleFlight } from '../../ui'
 import { IllustratedScreen, LockedTrackerNote } from '../../ui/tracker'
 import { FailurePage } from './components/FailurePage'
 import { ProgressPage } from './components/ProgressPage'
@@ -27,11 +27,12 @@ export function TrackerSetupScreen({ navigation }) {
   const groups = useSelector(selectGroups)
   const { displayName } = useSelector(selectProfile)
   const runningStep = useSelector(selectSetupStep)
-  const [answers, setAnswers] = useState({
+  const [initialAnswers] = useState({
     region: [tracker, ...groups].map((holder) => holder?.region).find(isSetupRegion) ?? DEFAULT_REGION,
     style: tracker?.style ?? 'walking',
     name: tracker?.configuredByApp ? (tracker.ownerName ?? displayName) : displayName
   })
+  const [answers, setAnswers] = useState(initialAnswers)
   // Null while the questions show; then { status: 'running' | 'succeeded' | 'failed', error }.
   const [run, setRun] = useState(null)
 
@@ -54,11 +55,17 @@ export function TrackerSetupScreen({ navigation }) {
 
   const headerProps = { title: t('tracker:setup.title'), subtitle: tracker.name }
   const header = <AppHeader {...headerProps} />
+  const discardGuard = <DiscardGuard hasChanges={!shallowEqual(answers, initialAnswers)} />
   const close = () => navigation.popTo('Tracker')
 
   if (run?.status === 'succeeded') return <SuccessPage header={header} tracker={tracker} onDone={close} />
   if (run?.status === 'failed') {
-    return <FailurePage header={header} error={run.error} onRetry={startSetup} onEdit={() => setRun(null)} />
+    return (
+      <>
+        <FailurePage header={header} error={run.error} onRetry={startSetup} onEdit={() => setRun(null)} />
+        {discardGuard}
+      </>
+    )
   }
   if (run || runningStep) return <ProgressPage header={header} step={runningStep ?? SETUP_STEPS[0]} />
   if (tracker.isManaged || tracker.isLicensed) {
@@ -73,11 +80,14 @@ export function TrackerSetupScreen({ navigation }) {
     )
   }
   return (
-    <QuestionsPage
-      headerProps={headerProps}
-      answers={answers}
-      onChange={(changes) => setAnswers({ ...answers, ...changes })}
-      onSubmit={startSetup}
-    />
+    <>
+      <QuestionsPage
+        headerProps={headerProps}
+        answers={answers}
+        onChange={(changes) => setAnswers({ ...answers, ...changes })}
+        onSubmit={startSetup}
+      />
+      {discardGuard}
+    </>
   )
 }

@@ -10,23 +10,21 @@ import { selectHasGroupRoute } from './selectHasGroupRoute'
 import { SosCancelNote } from './SosCancelNote'
 
 const selectUnreachableGroups = (state) => selectGroups(state).filter(({ id }) => !selectHasGroupRoute(state, id))
-const selectIsTrackerUnreachable = (state) => selectTracker(state) !== null && !selectIsTrackerConnected(state)
 
 export function DeleteDataDialog({ visible, onDismiss }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const showNotice = useNotice()
   const unreachableGroups = useSelector(selectUnreachableGroups, shallowEqual)
-  const isTrackerUnreachable = useSelector(selectIsTrackerUnreachable)
+  const hasTracker = useSelector((state) => selectTracker(state) !== null)
+  const isTrackerConnected = useSelector(selectIsTrackerConnected)
   const sosSession = useSelector(selectSosSession)
   const [deleteData, isDeleting] = useSingleFlight(
     async () => {
       const { isGroupInformed } = await dispatch(deleteAllData())
       showNotice(isGroupInformed ? t('common:deleteData.done') : t('common:deleteData.doneUninformed'))
     },
-    {
-      errorMessage: t('common:deleteData.failed')
-    }
+    { errorMessage: t('common:deleteData.failed') }
   )
 
   return (
@@ -48,9 +46,11 @@ export function DeleteDataDialog({ visible, onDismiss }) {
           {t('common:deleteData.noRoute', { names: unreachableGroups.map(({ name }) => name).join(', ') })}
         </InfoNote>
       )}
-      {isTrackerUnreachable && (
-        <InfoNote tone="radio" icon="radio-handheld">
-          {t('common:deleteData.trackerKeepsChannels')}
+      {hasTracker && (
+        <InfoNote tone={isTrackerConnected ? 'muted' : 'radio'} icon="radio-handheld">
+          {isTrackerConnected
+            ? t('common:deleteData.trackerLosesChannels')
+            : t('common:deleteData.trackerKeepsChannels')}
         </InfoNote>
       )}
     </ConfirmDialog>

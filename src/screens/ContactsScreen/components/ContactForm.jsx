@@ -10,7 +10,7 @@ import { formatPhoneNumber } from '../../../tools/phoneNumber'
 import {
   AppHeader,
   Button,
-  ConfirmDialog,
+  DiscardDialog,
   Screen,
   TextField,
   useBackHandler,
@@ -84,14 +84,9 @@ export function ContactForm({ contact, onClose }) {
       />
       {result.phone.value && !phoneError && <PhonePreview phone={result.phone.value} />}
       {id && <RemoveContactButton contact={contact} onRemoved={onClose} />}
-      <ConfirmDialog
+      <DiscardDialog
         visible={isConfirmingDiscard}
-        title={t('sos:contacts.discardTitle')}
-        message={t('sos:contacts.discardDetail')}
-        confirmLabel={t('sos:contacts.discard')}
-        cancelLabel={t('sos:contacts.keepEditing')}
-        emphasis="cancel"
-        onConfirm={onClose}
+        onDiscard={onClose}
         onDismiss={() => setIsConfirmingDiscard(false)}
       />
     </Screen>
