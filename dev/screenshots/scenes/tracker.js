@@ -1,6 +1,7 @@
 import { createGroup, leaveGroup } from '../../../src/store/groups'
 import { keepTrackerSetup, pairTracker } from '../../../src/store/tracker'
 import { MINUTE_MS, SECOND_MS } from '../../../src/tools/durations'
+import { enableMapReporting, switchLocationOff } from '../../../test/support/trackerStates'
 import { createForeignChannels, getGroupChannel } from '../../../test/tracker/support'
 import { defineScenes } from '../defineScenes'
 
@@ -67,6 +68,20 @@ const createLockedScene = (options) => async (tools) => {
   await tools.open(phone, 'TrackerSetup')
 }
 
+const createReconnectionScene = (prepare) => async (tools) => {
+  const { phone } = await addHiker(tools, { tracker: true })
+  prepare(phone.platform, phone.tracker)
+  phone.tracker.dropLink()
+  await tools.show(phone, 'Tracker')
+}
+
+const createWarningScene = (options) => async (tools) => {
+  const { phone, groupId } = await addHiker(tools)
+  const channels = [getGroupChannel(phone, groupId)]
+  await keep(tools, phone, { primaryChannel: { ...PUBLIC_POSITIONS, positionPrecision: 0 }, channels, ...options })
+  await tools.show(phone, 'Tracker')
+}
+
 defineScenes({
   async 'pairing-scan'(tools) {
     const { world, t, show, press, capture, scroll } = tools
@@ -99,6 +114,7 @@ defineScenes({
   'pairing-permission': createBluetoothScene(({ permissions }) => permissions.setStatus('bluetooth', 'denied')),
   'pairing-blocked': createBluetoothScene(({ permissions }) => permissions.setStatus('bluetooth', 'blocked')),
   'pairing-bluetooth-off': createBluetoothScene(({ ble }) => ble.setState('off')),
+  'pairing-location-off': createBluetoothScene(({ ble }) => switchLocationOff(ble)),
   'pairing-unsupported': createBluetoothScene(({ ble }) => ble.setState('unsupported')),
 
   async 'pairing-choice'(tools) {
@@ -175,6 +191,18 @@ defineScenes({
     await show(phone, 'Tracker')
     await capture('searching')
     phone.platform.ble.setState('off')
+  },
+
+  'tracker-pin-needed': createReconnectionScene(({ ble }) => ble.refuseNextPin()),
+  'tracker-stale-bond': createReconnectionScene(({ ble }, tracker) => ble.setStaleBond(tracker, true)),
+  'tracker-permission': createReconnectionScene(({ permissions }) => permissions.setStatus('bluetooth', 'blocked')),
+  'tracker-old-firmware': createWarningScene({ firmwareVersion: '2.6.11' }),
+  'tracker-custom-frequency': createWarningScene({ config: { lora: { overrideFrequency: 869.1 } } }),
+
+  async 'tracker-map-reporting'(tools) {
+    const { phone } = await addHiker(tools, { tracker: true })
+    enableMapReporting(phone.tracker)
+    await tools.show(phone, 'Tracker')
   },
 
   async 'tracker-no-groups'({ world, language, show }) {

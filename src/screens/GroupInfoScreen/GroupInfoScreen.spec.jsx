@@ -65,6 +65,18 @@ test('with no route, the user is told that the group will not know', async () =>
   expect(screen.getByText('No connection. The group will not know that you left.')).toBeOnTheScreen()
 })
 
+test('a departure that no radio node heard is reported', async () => {
+  await world.run(() => giulia.setInternet(false))
+  await world.run(() => world.addTracker(giulia))
+  world.mesh.setInRange(giulia.tracker, false)
+
+  await world.press('Leave group')
+  await world.press('Leave group')
+  await world.advance(MINUTE_MS)
+
+  expect(screen.getByText(/The group could not be told/)).toBeOnTheScreen()
+})
+
 test('during an SOS, the user is told that leaving cancels it', async () => {
   await world.run(() => giulia.dispatch(startSos(groupId)))
 

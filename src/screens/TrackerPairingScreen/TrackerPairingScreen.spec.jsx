@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { createScreenWorld } from '../../../test/support/screens'
+import { switchLocationOff } from '../../../test/support/trackerStates'
 import { selectTracker } from '../../store/tracker'
 import { MINUTE_MS, SECOND_MS } from '../../tools/durations'
 
@@ -93,6 +94,17 @@ test('the search starts when Bluetooth is switched on', async () => {
 
   await world.run(() => phone.platform.ble.setState('on'))
   await world.advance(2 * SECOND_MS)
+
+  expect(screen.getByText('1 tracker nearby')).toBeOnTheScreen()
+})
+
+test('with location off, the search explains it and works again once it is on', async () => {
+  const switchLocationOn = switchLocationOff(phone.platform.ble)
+  await showNearbyTracker()
+  expect(screen.getByText('Location is off')).toBeOnTheScreen()
+
+  switchLocationOn()
+  await world.press('Search again')
 
   expect(screen.getByText('1 tracker nearby')).toBeOnTheScreen()
 })

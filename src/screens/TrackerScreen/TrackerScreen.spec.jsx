@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { createScreenWorld } from '../../../test/support/screens'
+import { enableMapReporting } from '../../../test/support/trackerStates'
 import { createForeignChannels, getChannelNames, getGroupChannel } from '../../../test/tracker/support'
 import { keepTrackerSetup, pairTracker, selectTracker } from '../../store/tracker'
 import { MINUTE_MS } from '../../tools/durations'
@@ -82,4 +83,71 @@ test('unpairing needs a confirmation and closes the screen', async () => {
 
   expect(phone.select(selectTracker)).toBeNull()
   expect(screen.getByRole('button', { name: 'Create group' })).toBeOnTheScreen()
+})
+
+test('firmware that cannot send positions to a group is pointed out', async () => {
+  await keepTracker(phone, { firmwareVersion: '2.6.11' })
+
+  await world.show(phone, 'Tracker')
+
+  expect(screen.getByText('Update the firmware')).toBeOnTheScreen()
+})
+
+test('reporting to a public map is pointed out', async () => {
+  enableMapReporting(await keepTracker(phone))
+
+  await world.show(phone, 'Tracker')
+
+  expect(screen.getByText(/This tracker reports to a public online map/)).toBeOnTheScreen()
+})
+
+test('a custom frequency is pointed out', async () => {
+  await keepTracker(phone, { config: { lora: { overrideFrequency: 869.1 } } })
+
+  await world.show(phone, 'Tracker')
+
+  expect(screen.getByText('Custom radio frequency')).toBeOnTheScreen()
+})
+
+describe('a failed reconnection', () => {
+  async function showAfterLinkLoss() {
+    phone.tracker.dropLink()
+    await world.show(phone, 'Tracker')
+  }
+
+  beforeEach(() => world.addTracker(phone))
+
+  test('asks for the PIN when it was refused', async () => {
+    phone.platform.ble.refuseNextPin()
+
+    await showAfterLinkLoss()
+
+    expect(screen.getByText('PIN needed')).toBeOnTheScreen()
+  })
+
+  test('is retried by "Connect now"', async () => {
+    phone.platform.ble.refuseNextPin()
+    await showAfterLinkLoss()
+
+    await world.press('Connect now')
+
+    expect(screen.getByText('Connected')).toBeOnTheScreen()
+  })
+
+  test('says how to replace a stale bond', async () => {
+    phone.platform.ble.setStaleBond(phone.tracker, true)
+
+    await showAfterLinkLoss()
+
+    expect(screen.getByText(/Remove it in your phone’s Bluetooth settings/)).toBeOnTheScreen()
+  })
+
+  test('links to the settings when the permission was revoked', async () => {
+    phone.platform.permissions.setStatus('bluetooth', 'blocked')
+    await showAfterLinkLoss()
+
+    await world.press('Open settings')
+
+    expect(phone.platform.permissions.settingsOpenCount).toBe(1)
+  })
 })

@@ -21,6 +21,12 @@ import { StatusFigures } from './StatusFigures'
 
 const BUSY_STATUSES = ['connecting', 'configuring']
 const RETRYABLE_STATUSES = ['searching', 'pairingFailed', 'staleBond']
+const STATUS_ICONS = {
+  connected: 'check-circle',
+  pairingFailed: 'dialpad',
+  staleBond: 'link-variant-off',
+  unauthorized: 'bluetooth-settings'
+}
 
 export function StatusCard({ tracker, status }) {
   const { t } = useTranslation()
@@ -44,7 +50,7 @@ export function StatusCard({ tracker, status }) {
           {BUSY_STATUSES.includes(status) ? (
             <Spinner size={18} />
           ) : (
-            <Icon name={isConnected ? 'check-circle' : 'bluetooth-off'} size={18} color={statusColor} />
+            <Icon name={STATUS_ICONS[status] ?? 'bluetooth-off'} size={18} color={statusColor} />
           )}
           <Text face="medium" color={statusColor} style={styles.statusText}>
             {t(`tracker:status.${status}`)}
