@@ -1,6 +1,7 @@
 import { appState } from './appState'
 import { backgroundService, holdBriefWakeLock } from './backgroundService'
 import { createBleTransport } from './ble'
+import { withActivityListener } from './bleActivity'
 import { clipboard } from './clipboard'
 import { clock } from './clock'
 import { hasMapsKey, readConfig } from './config'
@@ -23,23 +24,12 @@ import { share } from './share'
 export { registerHeadlessTask } from './backgroundService'
 export { createRootComponent } from './createRootComponent'
 
-function withWakeLockOnData(ble) {
-  function connect(id, options) {
-    function onData() {
-      holdBriefWakeLock()
-      options.onData()
-    }
-    return ble.connect(id, { ...options, onData })
-  }
-  return { ...ble, connect }
-}
-
 export function createNativePlatform() {
   return {
     config: readConfig(),
     appState,
     backgroundService,
-    ble: withWakeLockOnData(createBleTransport()),
+    ble: withActivityListener(createBleTransport(), holdBriefWakeLock),
     clipboard,
     clock,
     crypto,

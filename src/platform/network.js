@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
 
-/** `onActivity` runs when data arrives on a socket or the connection changes. */
+/** `onActivity` runs when a socket receives data or closes, and when the connection changes. */
 export function createNetwork({ onActivity }) {
   // By default NetInfo polls a Google server to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -11,6 +11,8 @@ export function createNetwork({ onActivity }) {
     openSocket(url, headers) {
       const socket = new WebSocket(url, null, { headers })
       socket.addEventListener('message', onActivity)
+      // The reconnection starts from a timer, which does not advance while the CPU sleeps.
+      socket.addEventListener('close', onActivity)
       return socket
     },
 

@@ -98,6 +98,14 @@ describe('the network adapter', () => {
     expect(listener).not.toHaveBeenCalled()
   })
 
+  it('reports a closed socket as activity', () => {
+    const onActivity = jest.fn()
+
+    createAdapter(onActivity).openSocket(SOCKET_URL, HEADERS).dispatchEvent(new Event('close'))
+
+    expect(onActivity).toHaveBeenCalledTimes(1)
+  })
+
   it('reports an incoming frame as activity', () => {
     const onActivity = jest.fn()
 
