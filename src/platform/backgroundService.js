@@ -20,7 +20,7 @@ export const backgroundService = {
   stopSos: async () => CordataBackground?.stopService('SOS'),
   startListening: (options) => CordataBackground.startService('LISTENING', options),
   stopListening: async () => CordataBackground?.stopService('LISTENING'),
-  /** The listening service wakes the CPU about every 5 minutes, for long enough to test the socket. */
+  /** The listening service wakes the CPU every 5 to 10 minutes, for long enough to test the socket. */
   onWakeUp(listener) {
     const subscription = DeviceEventEmitter.addListener('CordataWakeUp', listener)
     return () => subscription.remove()
