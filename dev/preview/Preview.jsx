@@ -37,7 +37,7 @@ export function Preview({ world }) {
 function PhoneColumn({ phone, mesh }) {
   const [restartCount, setRestartCount] = useState(0)
 
-  async function restart() {
+  async function restartPhone() {
     await phone.restart()
     setRestartCount(restartCount + 1)
   }
@@ -48,7 +48,7 @@ function PhoneColumn({ phone, mesh }) {
       <div className="app phone">
         <App key={restartCount} runtime={phone.runtime} />
       </div>
-      <PhoneControls phone={phone} mesh={mesh} onRestart={restart} />
+      <PhoneControls phone={phone} mesh={mesh} onRestart={restartPhone} />
     </section>
   )
 }

@@ -12,7 +12,7 @@ import { scaleText } from './scaleText'
 const root = createRoot(document.getElementById('root'))
 
 function createSceneTools(world, language) {
-  async function perform(step) {
+  async function runStep(step) {
     await world.clock.advance(0)
     document.getElementById('time').textContent = dayjs(world.clock.now()).format('HH:mm')
     await window.performStep(step)
@@ -22,12 +22,12 @@ function createSceneTools(world, language) {
   async function render(element) {
     flushSync(() => root.render(null))
     root.render(element)
-    await perform({ type: 'settle' })
+    await runStep({ type: 'settle' })
   }
 
   async function open(phone, screen, params) {
     phone.dispatch(navigationRequested({ screen, params }))
-    await perform({ type: 'settle' })
+    await runStep({ type: 'settle' })
   }
 
   return {
@@ -40,11 +40,11 @@ function createSceneTools(world, language) {
       await render(<App runtime={phone.runtime} />)
       if (screen) await open(phone, screen, params)
     },
-    press: (name) => perform({ type: 'press', name }),
-    hold: (name, durationMs) => perform({ type: 'press', name, durationMs }),
-    type: (label, text) => perform({ type: 'type', label, text }),
-    scroll: (distance = Number.MAX_SAFE_INTEGER) => perform({ type: 'scroll', distance }),
-    capture: (state) => perform({ type: 'capture', state })
+    press: (name) => runStep({ type: 'press', name }),
+    hold: (name, durationMs) => runStep({ type: 'press', name, durationMs }),
+    type: (label, text) => runStep({ type: 'type', label, text }),
+    scroll: (distance = Number.MAX_SAFE_INTEGER) => runStep({ type: 'scroll', distance }),
+    capture: (state) => runStep({ type: 'capture', state })
   }
 }
 

@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next'
 
-import { EMERGENCY_NUMBER, openDialer } from '../tools/externalLinks'
 import { BrandHeader } from './BrandHeader'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
-import { usePlatform } from './hooks/usePlatform'
-import { useSingleFlight } from './hooks/useSingleFlight'
+import { useEmergencyCall } from './hooks/useEmergencyCall'
 import { Screen } from './Screen'
 
 /** A screen that replaces the whole app. The SOS screen is out of reach then, so it offers the emergency call. */
 export function FailureLayout({ icon, title, message, children }) {
   const { t } = useTranslation()
-  const platform = usePlatform()
-  const [callEmergencyNumber] = useSingleFlight(() => openDialer(platform, EMERGENCY_NUMBER), {
-    errorMessage: t('common:failure.noDialer')
-  })
+  const callEmergencyNumber = useEmergencyCall()
 
   return (
     <Screen

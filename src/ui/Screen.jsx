@@ -17,10 +17,8 @@ export function Screen({
   footer,
   scrollable = true,
   padded = true,
-
   hasBottomInset = true,
   contentStyle,
-
   children
 }) {
   const { spacing } = useAppTheme()

@@ -1,4 +1,4 @@
-export { getAvatarColor, resolveColor, useAppTheme, useStyles } from '../styles'
+export { getAvatarColor, useAppTheme, useStyles } from '../styles'
 export { AppHeader, MAX_BAR_FONT_SCALE } from './AppHeader'
 export { BottomSheet } from './BottomSheet'
 export { BrandHeader } from './BrandHeader'

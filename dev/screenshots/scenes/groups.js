@@ -41,16 +41,16 @@ defineScenes({
 
   async list({ world, language, show, capture }) {
     const giulia = await world.addPhone({ name: 'Giulia', language, tracker: true })
-    const sendOwn = (text) => (member, groupId) => giulia.dispatch(sendText(groupId, text))
+    const sendOwnText = (text) => (member, groupId) => giulia.dispatch(sendText(groupId, text))
     const sendTexts =
       (...texts) =>
       async (member, groupId) => {
         for (const text of texts) await member.dispatch(sendText(groupId, text))
       }
     const chats = [
-      ['Selvaggio Blu', 'Luca', 59 * DAY_MS, sendOwn('Boat is booked for Friday')],
-      ['Sentiero Italia', 'Anna', 12 * DAY_MS, sendOwn('Grazie a tutti, what a week!')],
-      ['GTA Valle Maira', 'Paolo', 5 * DAY_MS, sendOwn('Bus from Dronero at 7:40')],
+      ['Selvaggio Blu', 'Luca', 59 * DAY_MS, sendOwnText('Boat is booked for Friday')],
+      ['Sentiero Italia', 'Anna', 12 * DAY_MS, sendOwnText('Grazie a tutti, what a week!')],
+      ['GTA Valle Maira', 'Paolo', 5 * DAY_MS, sendOwnText('Bus from Dronero at 7:40')],
       ['Ciclovia del Sole', 'Sara', DAY_MS, (member, groupId) => giulia.dispatch(sendQuickMessage(groupId, 'ok'))],
       ['Via Francigena 2027', 'Chiara', HOUR_MS, (member, groupId) => member.dispatch(shareLocation(groupId))],
       ['Alta Via 1', 'Marco', 0, sendTexts('Almost there', 'The view is unreal', 'Table for six at the hut!')]
@@ -63,7 +63,7 @@ defineScenes({
 
   async 'list-states'({ world, language, show }) {
     const giulia = await world.addPhone({ name: 'Giulia', language })
-    const sendMany = async (member, groupId) => {
+    const sendManyTexts = async (member, groupId) => {
       for (let index = 0; index < 101; index++)
         await member.dispatch(sendText(groupId, 'Wer hat den Hüttenschlafsack vergessen?'))
     }
@@ -74,7 +74,7 @@ defineScenes({
       name: LONG_GROUP_NAME,
       memberName: LONG_MEMBER_NAME,
       ageMs: 0,
-      send: sendMany
+      send: sendManyTexts
     })
     giulia.dispatch(groupMuted({ groupId: mutedId, mutedUntil: MUTED_FOREVER }))
     giulia.setInternet(false)

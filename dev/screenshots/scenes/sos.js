@@ -228,7 +228,7 @@ defineScenes({
     await capture('preview')
     await press(t('common:actions.back'))
     await capture('discard')
-    await press(t('sos:contacts.keepEditing'))
+    await press(t('common:discard.keepEditing'))
     await press(t('sos:contacts.save'))
   },
 

@@ -14,14 +14,14 @@ async function addHiker({ world, language }, options) {
   return { phone, groupId }
 }
 
-async function pair({ world }, phone, options) {
+async function addPairedTracker({ world }, phone, options) {
   const tracker = world.mesh.addTracker(options)
   await world.clock.runUntil(phone.dispatch(pairTracker(tracker.bleId)))
   return tracker
 }
 
-async function keep(tools, phone, options) {
-  const tracker = await pair(tools, phone, { isConfigured: true, ...options })
+async function addKeptTracker(tools, phone, options) {
+  const tracker = await addPairedTracker(tools, phone, { isConfigured: true, ...options })
   await phone.dispatch(keepTrackerSetup())
   return tracker
 }
@@ -60,7 +60,7 @@ const createBluetoothScene = (prepare) => async (tools) => {
 
 const createLockedScene = (options) => async (tools) => {
   const { phone } = await addHiker(tools)
-  await pair(tools, phone, { isConfigured: true, ...options })
+  await addPairedTracker(tools, phone, { isConfigured: true, ...options })
   await tools.show(phone, 'TrackerPairing')
   await tools.capture('choice')
   await tools.press(tools.t('tracker:choice.keep'))
@@ -78,7 +78,11 @@ const createReconnectionScene = (prepare) => async (tools) => {
 const createWarningScene = (options) => async (tools) => {
   const { phone, groupId } = await addHiker(tools)
   const channels = [getGroupChannel(phone, groupId)]
-  await keep(tools, phone, { primaryChannel: { ...PUBLIC_POSITIONS, positionPrecision: 0 }, channels, ...options })
+  await addKeptTracker(tools, phone, {
+    primaryChannel: { ...PUBLIC_POSITIONS, positionPrecision: 0 },
+    channels,
+    ...options
+  })
   await tools.show(phone, 'Tracker')
 }
 
@@ -120,7 +124,7 @@ defineScenes({
   async 'pairing-choice'(tools) {
     const { phone, groupId } = await addHiker(tools)
     await phone.dispatch(createGroup('Via Francigena 2027'))
-    await pair(tools, phone, {
+    await addPairedTracker(tools, phone, {
       isConfigured: true,
       channels: [getGroupChannel(phone, groupId), ...createForeignChannels(1)]
     })
@@ -135,7 +139,7 @@ defineScenes({
   async setup(tools) {
     const { world, t, show, press, type, capture } = tools
     const { phone } = await addHiker(tools)
-    await pair(tools, phone)
+    await addPairedTracker(tools, phone)
     await show(phone, 'TrackerSetup')
     await capture('region')
     await press(t('tracker:setup.elsewhere'))
@@ -156,7 +160,7 @@ defineScenes({
   async 'setup-interrupted'(tools) {
     const { world, open, capture } = tools
     const { phone } = await addHiker(tools)
-    const tracker = await pair(tools, phone)
+    const tracker = await addPairedTracker(tools, phone)
     await startSetup(tools, phone)
     tracker.powerOff()
     await world.clock.advance(3 * MINUTE_MS)
@@ -214,7 +218,7 @@ defineScenes({
     const { phone, groupId } = await addHiker(tools)
     const leftGroupId = await phone.dispatch(createGroup('Sentiero Italia'))
     const channels = [{ ...getGroupChannel(phone, leftGroupId), positionPrecision: 32 }]
-    await keep(tools, phone, { primaryChannel: PUBLIC_POSITIONS, channels, battery: 101, hasGps: false })
+    await addKeptTracker(tools, phone, { primaryChannel: PUBLIC_POSITIONS, channels, battery: 101, hasGps: false })
     await tools.world.clock.runUntil(phone.dispatch(leaveGroup(leftGroupId)))
     await show(phone, 'Chat', { groupId })
     await capture('chat-notice')
@@ -229,7 +233,7 @@ defineScenes({
   async 'tracker-full'(tools) {
     const { t, show, press, capture } = tools
     const { phone } = await addHiker(tools)
-    await keep(tools, phone, { channels: createForeignChannels(7) })
+    await addKeptTracker(tools, phone, { channels: createForeignChannels(7) })
     await show(phone, 'Tracker')
     await press(t('tracker:channelStates.noFreeSlot'))
     await capture('choose')
@@ -241,7 +245,7 @@ defineScenes({
     const { phone, groupId } = await addHiker(tools, { tracker: true })
     const marco = await world.addPhone({ name: 'Marco' })
     await world.invite(groupId, phone, marco)
-    await keep(tools, marco, { preset: 'MEDIUM_FAST' })
+    await addKeptTracker(tools, marco, { preset: 'MEDIUM_FAST' })
     await world.clock.advance(MINUTE_MS)
     await show(phone, 'GroupInfo', { groupId })
     await capture('group-info')

@@ -69,7 +69,6 @@ export function AboutScreen() {
 
 const createStyles = ({ spacing }) => ({
   identity: { alignItems: 'center' },
-
   sections: { gap: spacing(2), paddingHorizontal: 16 },
   observer: { gap: spacing(1), padding: 16 },
   observerHeading: { flexDirection: 'row', alignItems: 'center', gap: 12 },

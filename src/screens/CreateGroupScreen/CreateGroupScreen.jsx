@@ -28,11 +28,11 @@ export function CreateGroupScreen({ navigation }) {
   const name = useValidatedText(validateGroupName)
   const [createdGroupId, setCreatedGroupId] = useState(null)
 
-  const [create, isCreating] = useSingleFlight(
+  const [saveGroup, isCreating] = useSingleFlight(
     async (groupName) => setCreatedGroupId(await dispatch(createGroup(groupName))),
     { errorMessages: { tooManyGroups: t('common:errors.tooManyGroups') } }
   )
-  const handleSubmit = () => name.submit(create)
+  const handleSubmit = () => name.submit(saveGroup)
 
   // In an effect, so that DiscardGuard is off before the screen is replaced.
   useEffect(() => {

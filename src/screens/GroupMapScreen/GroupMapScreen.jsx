@@ -46,14 +46,14 @@ export function GroupMapScreen({ route }) {
   const selectedEntry = entries.find((entry) => entry.id === selectedId)
   const markers = entries.filter((entry) => entry.position).map(toMarker)
 
-  function select(memberId) {
+  function selectEntry(memberId) {
     setSelectedId(memberId)
     setIsExpanded(false)
     if (memberId !== focus?.memberId) setFocus(null)
   }
 
   // With a focus, Back returns to the message that opened the map.
-  useBackHandler(Boolean(selectedEntry) && !focus, () => select(null))
+  useBackHandler(Boolean(selectedEntry) && !focus, () => selectEntry(null))
 
   if (!group) return null
 
@@ -78,7 +78,7 @@ export function GroupMapScreen({ route }) {
       titleColor="onSurface"
       caption={describePositionAge(t, selectedEntry)}
     >
-      <IconButton icon="close" label={t('common:actions.close')} onPress={() => select(null)} />
+      <IconButton icon="close" label={t('common:actions.close')} onPress={() => selectEntry(null)} />
     </PanelHeader>
   )
   const actions = (
@@ -87,7 +87,7 @@ export function GroupMapScreen({ route }) {
         icon={isExpanded ? 'map-outline' : 'format-list-bulleted'}
         label={isExpanded ? t('maps:view.showMap') : t('maps:view.showList')}
         onPress={() => {
-          select(null)
+          selectEntry(null)
           setIsExpanded(!isExpanded)
         }}
       />
@@ -109,7 +109,7 @@ export function GroupMapScreen({ route }) {
     >
       <MapWithPanel
         isReady={isReady}
-        mapProps={{ markers, ownPosition, selectedId, onSelect: select }}
+        mapProps={{ markers, ownPosition, selectedId, onSelect: selectEntry }}
         isExpanded={isExpanded}
         onExpandedChange={setIsExpanded}
         header={detailsHeader ?? listHeader}
@@ -119,7 +119,7 @@ export function GroupMapScreen({ route }) {
         ) : (
           <PanelList
             entries={entries}
-            renderEntry={(entry) => <MemberRow entry={entry} onPress={() => select(entry.id)} />}
+            renderEntry={(entry) => <MemberRow entry={entry} onPress={() => selectEntry(entry.id)} />}
             header={
               <>
                 <SharingStatus groupId={groupId} />

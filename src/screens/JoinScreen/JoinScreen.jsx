@@ -52,7 +52,7 @@ export function JoinScreen({ navigation, route }) {
     if (openedLink) navigation.goBack()
   }
 
-  const [join, isJoining] = useSingleFlight(async () => openChat(await dispatch(joinGroup(result.invite))), {
+  const [acceptInvite, isJoining] = useSingleFlight(async () => openChat(await dispatch(joinGroup(result.invite))), {
     errorMessages: { tooManyGroups: t('common:errors.tooManyGroups') }
   })
 
@@ -72,7 +72,7 @@ export function JoinScreen({ navigation, route }) {
         onInvite={(invite) => handleResult({ invite })}
         onDismiss={() => setIsPasting(false)}
       />
-      <ConfirmJoinSheet invite={result?.invite} isJoining={isJoining} onJoin={join} onDismiss={dismissResult} />
+      <ConfirmJoinSheet invite={result?.invite} isJoining={isJoining} onJoin={acceptInvite} onDismiss={dismissResult} />
       <InvalidInviteSheet error={result?.error} onDismiss={dismissResult} />
     </Screen>
   )

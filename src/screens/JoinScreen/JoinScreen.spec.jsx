@@ -20,7 +20,7 @@ beforeEach(async () => {
   link = marco.dispatch(getInviteLink(groupId))
 })
 
-async function scan(text) {
+async function scanCode(text) {
   await world.show(giulia, 'Join')
   await world.run(() => camera.show(text))
 }
@@ -28,7 +28,7 @@ async function scan(text) {
 const expectChatToBeOpen = () => expect(screen.getByRole('button', { name: 'Open SOS' })).toBeOnTheScreen()
 
 test('a scanned invite joins after confirmation, with no connection', async () => {
-  await scan(link)
+  await scanCode(link)
   expect(giulia.select(selectGroups)).toEqual([])
 
   await world.press('Join group')
@@ -38,7 +38,7 @@ test('a scanned invite joins after confirmation, with no connection', async () =
 })
 
 test('the camera pauses during the confirmation and resumes after "Not now"', async () => {
-  await scan(link)
+  await scanCode(link)
   expect(camera.show(link)).toBe(false)
 
   await world.press('Not now')
@@ -48,7 +48,7 @@ test('the camera pauses during the confirmation and resumes after "Not now"', as
 })
 
 test('another kind of code is "Invite not valid"', async () => {
-  await scan('WIFI:S:Rifugio Averau;;')
+  await scanCode('WIFI:S:Rifugio Averau;;')
 
   expect(screen.getByText('Invite not valid')).toBeOnTheScreen()
 })
@@ -65,7 +65,7 @@ test('case 4: a link inside a sentence on the clipboard asks for confirmation', 
 test('case 5: the invite of a joined group opens its chat', async () => {
   await world.invite(groupId, marco, giulia)
 
-  await scan(link)
+  await scanCode(link)
 
   expectChatToBeOpen()
 })

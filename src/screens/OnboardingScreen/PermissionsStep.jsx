@@ -17,10 +17,10 @@ export function PermissionsStep({ route }) {
   const location = usePermissionPrompt('location')
   const notifications = usePermissionPrompt('notifications')
 
-  const [finish, isFinishing] = useSingleFlight(async () => {
+  const [finishOnboarding, isFinishing] = useSingleFlight(async () => {
     // An SOS depends on both, so neither is left off merely because its card was skipped.
     for (const prompt of [location, notifications]) {
-      if (prompt.isUnanswered) await prompt.ask()
+      if (prompt.isUnanswered) await prompt.showPrompt()
     }
     await dispatch(completeOnboarding({ displayName, statsConsent }))
   })
@@ -30,7 +30,7 @@ export function PermissionsStep({ route }) {
       header={
         <AppHeader title={t('common:onboarding.title')} subtitle={t('common:onboarding.step', { step: 2, total: 2 })} />
       }
-      footer={<Button label={t('common:onboarding.finish')} isLoading={isFinishing} onPress={finish} />}
+      footer={<Button label={t('common:onboarding.finish')} isLoading={isFinishing} onPress={finishOnboarding} />}
     >
       <PermissionCard prompt={location} icon="map-marker-outline" />
       <PermissionCard prompt={notifications} icon="bell-ring-outline" />

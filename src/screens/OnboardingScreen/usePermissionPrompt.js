@@ -7,10 +7,10 @@ export function usePermissionPrompt(name) {
   const { status, request, openSettings } = usePermission(name)
   const [wasAsked, setWasAsked] = useState(false)
 
-  async function ask() {
+  async function showPrompt() {
     await request()
     setWasAsked(true)
   }
 
-  return { name, status, isUnanswered: status === 'denied' && !wasAsked, ask, openSettings }
+  return { name, status, isUnanswered: status === 'denied' && !wasAsked, showPrompt, openSettings }
 }

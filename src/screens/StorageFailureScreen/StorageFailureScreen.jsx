@@ -13,7 +13,7 @@ export function StorageFailureScreen({ onRetry }) {
   const showNotice = useNotice()
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
 
-  const [retry, isRetrying] = useSingleFlight(async () => {
+  const [retryStartup, isRetrying] = useSingleFlight(async () => {
     await onRetry()
     if (selectAppStatus(store.getState()) === 'storageFailure') showNotice(t('common:failure.storage.stillFailing'))
   })
@@ -24,7 +24,7 @@ export function StorageFailureScreen({ onRetry }) {
       title={t('common:failure.storage.title')}
       message={t('common:failure.storage.message')}
     >
-      <Button icon="refresh" label={t('common:actions.retry')} isLoading={isRetrying} onPress={retry} />
+      <Button icon="refresh" label={t('common:actions.retry')} isLoading={isRetrying} onPress={retryStartup} />
       <Button
         variant="text"
         size="medium"

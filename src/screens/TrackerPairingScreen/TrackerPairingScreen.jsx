@@ -32,7 +32,7 @@ export function TrackerPairingScreen({ navigation }) {
 
   useEffect(() => () => void dispatch(cancelPairing()), [dispatch])
 
-  async function pair(device) {
+  async function pairDevice(device) {
     if (activeDeviceRef.current) return
     activeDeviceRef.current = device
     setAttempt({ device, error: null })
@@ -45,13 +45,13 @@ export function TrackerPairingScreen({ navigation }) {
     }
   }
 
-  function cancel() {
+  function cancelAttempt() {
     activeDeviceRef.current = null
     setAttempt(null)
     dispatch(cancelPairing())
   }
 
   if (tracker && hasOwnSetup(tracker)) return <SetupChoicePage tracker={tracker} />
-  if (attempt && !attempt.error) return <ConnectingPage name={attempt.device.name} onCancel={cancel} />
-  return tracker ? null : <ScanPage failedAttempt={attempt} onSelect={pair} />
+  if (attempt && !attempt.error) return <ConnectingPage name={attempt.device.name} onCancel={cancelAttempt} />
+  return tracker ? null : <ScanPage failedAttempt={attempt} onSelect={pairDevice} />
 }

@@ -47,9 +47,9 @@ export function TrackerScreen({ navigation }) {
         <NetworkSection region={tracker.region} preset={tracker.preset}>
           <ListRow
             icon="access-point"
-            title={t('tracker:nodes.title')}
+            title={t('maps:nodes.title')}
             description={t('tracker:nodes.description')}
-            label={t('tracker:nodes.title')}
+            label={t('maps:nodes.title')}
             onPress={() => navigation.navigate('NodeMap')}
           />
         </NetworkSection>

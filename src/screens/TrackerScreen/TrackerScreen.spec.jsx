@@ -139,7 +139,7 @@ describe('a failed reconnection', () => {
 
     await showAfterLinkLoss()
 
-    expect(screen.getByText(/Remove it in your phone’s Bluetooth settings/)).toBeOnTheScreen()
+    expect(screen.getByText(/Remove the tracker in your phone’s Bluetooth settings/)).toBeOnTheScreen()
   })
 
   test('links to the settings when the permission was revoked', async () => {

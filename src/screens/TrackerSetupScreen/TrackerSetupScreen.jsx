@@ -56,9 +56,9 @@ export function TrackerSetupScreen({ navigation }) {
   const headerProps = { title: t('tracker:setup.title'), subtitle: tracker.name }
   const header = <AppHeader {...headerProps} />
   const discardGuard = <DiscardGuard hasChanges={!shallowEqual(answers, initialAnswers)} />
-  const close = () => navigation.popTo('Tracker')
+  const closeSetup = () => navigation.popTo('Tracker')
 
-  if (run?.status === 'succeeded') return <SuccessPage header={header} tracker={tracker} onDone={close} />
+  if (run?.status === 'succeeded') return <SuccessPage header={header} tracker={tracker} onDone={closeSetup} />
   if (run?.status === 'failed') {
     return (
       <>
@@ -73,7 +73,7 @@ export function TrackerSetupScreen({ navigation }) {
       <IllustratedScreen
         header={header}
         title={t('tracker:setup.unavailable')}
-        actions={<Button label={t('common:actions.close')} onPress={close} />}
+        actions={<Button label={t('common:actions.close')} onPress={closeSetup} />}
       >
         <LockedTrackerNote tracker={tracker} />
       </IllustratedScreen>

@@ -17,7 +17,7 @@ export function LeaveGroupDialog({ group, onDismiss }) {
   const hasOtherMembers = useSelector((state) => group && selectMembers(state, group.id).length > 0)
   const hasSos = useSelector((state) => group && selectSosSession(state)?.groupId === group.id)
 
-  const [leave, isLeaving] = useSingleFlight(async () => {
+  const [handleLeave, isLeaving] = useSingleFlight(async () => {
     const { isGroupInformed } = await dispatch(leaveGroup(group.id))
     const { name } = group
     showNotice(
@@ -38,7 +38,7 @@ export function LeaveGroupDialog({ group, onDismiss }) {
       cancelLabel={t('common:leave.stay')}
       emphasis="cancel"
       isBusy={isLeaving}
-      onConfirm={leave}
+      onConfirm={handleLeave}
       onDismiss={onDismiss}
     >
       {hasSos && <SosCancelNote hasRoute={hasRoute} />}

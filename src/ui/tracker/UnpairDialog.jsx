@@ -13,7 +13,7 @@ export function UnpairDialog({ visible, onDismiss }) {
   const isConnected = useSelector(selectIsTrackerConnected)
   const hasAppChannels = useSelector(selectHasAppChannels)
 
-  const [unpair, isUnpairing] = useSingleFlight(async () => {
+  const [handleUnpair, isUnpairing] = useSingleFlight(async () => {
     const { areChannelsCleared } = await dispatch(unpairTracker())
     onDismiss()
     showNotice(t(areChannelsCleared || !hasAppChannels ? 'tracker:unpair.done' : 'tracker:unpair.doneWithChannels'))
@@ -29,7 +29,7 @@ export function UnpairDialog({ visible, onDismiss }) {
       confirmLabel={t('tracker:unpair.action')}
       emphasis="cancel"
       isBusy={isUnpairing}
-      onConfirm={unpair}
+      onConfirm={handleUnpair}
       onDismiss={onDismiss}
     />
   )

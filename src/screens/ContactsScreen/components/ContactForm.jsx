@@ -36,7 +36,7 @@ export function ContactForm({ contact, onClose }) {
   const result = validateContact({ id, name, phone }, { contacts, countryCode: locale.getCountryCode() })
   const hasChanges = name !== contact.name || phone !== initialPhone
 
-  const [submit, isSaving] = useSingleFlight(async () => {
+  const [submitContact, isSaving] = useSingleFlight(async () => {
     setHasSubmitted(true)
     if (result.name.error || result.phone.error) return
     await dispatch(saveContact({ id, name, phone }))
@@ -53,7 +53,7 @@ export function ContactForm({ contact, onClose }) {
   return (
     <Screen
       header={<AppHeader title={id ? t('sos:contacts.editTitle') : t('sos:contacts.newTitle')} onBack={handleBack} />}
-      footer={<Button icon="check" label={t('sos:contacts.save')} isLoading={isSaving} onPress={submit} />}
+      footer={<Button icon="check" label={t('sos:contacts.save')} isLoading={isSaving} onPress={submitContact} />}
     >
       <TextField
         label={t('sos:contacts.name')}
@@ -80,7 +80,7 @@ export function ContactForm({ contact, onClose }) {
         inputMode="tel"
         autoComplete="off"
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitContact}
       />
       {result.phone.value && !phoneError && <PhonePreview phone={result.phone.value} />}
       {id && <RemoveContactButton contact={contact} onRemoved={onClose} />}

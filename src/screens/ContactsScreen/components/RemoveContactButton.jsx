@@ -10,7 +10,7 @@ export function RemoveContactButton({ contact, onRemoved }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [isConfirming, setIsConfirming] = useState(false)
-  const [remove, isRemoving] = useSingleFlight(async () => {
+  const [handleRemove, isRemoving] = useSingleFlight(async () => {
     await dispatch(removeContact(contact.id))
     onRemoved()
   })
@@ -30,7 +30,7 @@ export function RemoveContactButton({ contact, onRemoved }) {
         message={t('sos:contacts.removeDetail')}
         confirmLabel={t('sos:contacts.remove')}
         isBusy={isRemoving}
-        onConfirm={remove}
+        onConfirm={handleRemove}
         onDismiss={() => setIsConfirming(false)}
       />
     </>

@@ -13,7 +13,7 @@ export function SharingSheet({ groupId, permission, visible, onDismiss }) {
   const [durationMs, setDurationMs] = useState(SHARING_DURATIONS_MS[0])
   const [isRefused, setIsRefused] = useState(false)
 
-  const [start, isStarting] = useSingleFlight(async () => {
+  const [startSharing, isStarting] = useSingleFlight(async () => {
     const isGranted = permission.status === 'granted' || (await permission.request()) === 'granted'
     setIsRefused(!isGranted)
     if (!isGranted) return
@@ -44,7 +44,7 @@ export function SharingSheet({ groupId, permission, visible, onDismiss }) {
         onChange={setDurationMs}
       />
       <InfoNote icon="web">{t('maps:sharing.limits')}</InfoNote>
-      <Button icon="map-marker-radius" label={t('maps:sharing.start')} isLoading={isStarting} onPress={start} />
+      <Button icon="map-marker-radius" label={t('maps:sharing.start')} isLoading={isStarting} onPress={startSharing} />
     </BottomSheet>
   )
 }

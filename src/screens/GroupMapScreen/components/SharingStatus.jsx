@@ -12,7 +12,7 @@ export function SharingStatus({ groupId }) {
   const { formatTime } = useFormat()
   const session = useSelector((state) => selectSharingSession(state, groupId))
   const isOnline = useSelector(selectHasInternet)
-  const [stop] = useSingleFlight(() => dispatch(stopPositionSharing(groupId)))
+  const [stopSharing] = useSingleFlight(() => dispatch(stopPositionSharing(groupId)))
 
   if (!session) return null
 
@@ -22,7 +22,7 @@ export function SharingStatus({ groupId }) {
       icon={isOnline ? 'map-marker-radius' : 'web-off'}
       title={t('maps:sharing.until', { time: formatTime(session.endsAt) })}
       detail={!isOnline && t('maps:sharing.paused')}
-      action={{ label: t('maps:sharing.stop'), accessibilityLabel: t('maps:sharing.stopLabel'), onPress: stop }}
+      action={{ label: t('maps:sharing.stop'), accessibilityLabel: t('maps:sharing.stopLabel'), onPress: stopSharing }}
     />
   )
 }

@@ -9,7 +9,7 @@ import { QuestionCard } from './QuestionCard'
 export function PermissionCard({ prompt, icon }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { name, status, isUnanswered, ask, openSettings } = prompt
+  const { name, status, isUnanswered, showPrompt, openSettings } = prompt
   const isBlocked = status === 'blocked' || status === 'unavailable'
   const isRefused = isBlocked || (status === 'denied' && !isUnanswered)
 
@@ -27,7 +27,12 @@ export function PermissionCard({ prompt, icon }) {
     if (isBlocked)
       return <Button variant="outlined" size="medium" label={t('common:actions.openSettings')} onPress={openSettings} />
     return (
-      <Button variant="tonal" size="medium" label={t(`common:onboarding.permissionAction.${name}`)} onPress={ask} />
+      <Button
+        variant="tonal"
+        size="medium"
+        label={t(`common:onboarding.permissionAction.${name}`)}
+        onPress={showPrompt}
+      />
     )
   }
 

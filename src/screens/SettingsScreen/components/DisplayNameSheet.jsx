@@ -42,11 +42,11 @@ function DisplayNameForm({ initialName, onEdit, onSaved }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const name = useValidatedText(validateDisplayName, initialName)
-  const [save, isSaving] = useSingleFlight(async (displayName) => {
+  const [saveName, isSaving] = useSingleFlight(async (displayName) => {
     await dispatch(setDisplayName(displayName))
     onSaved()
   })
-  const handleSubmit = () => name.submit(save)
+  const handleSubmit = () => name.submit(saveName)
 
   function handleChangeText(text) {
     name.setText(text)

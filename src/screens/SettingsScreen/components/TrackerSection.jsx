@@ -28,10 +28,8 @@ export function TrackerSection() {
         />
         <ListRow
           icon="access-point"
-          title={t('common:settings.nodes.title')}
-          description={
-            nodeCount > 0 ? t('common:settings.nodes.heard', { count: nodeCount }) : t('common:settings.nodes.none')
-          }
+          title={t('maps:nodes.title')}
+          description={nodeCount > 0 ? t('maps:nodes.count', { count: nodeCount }) : t('common:settings.noNodes')}
           onPress={() => navigation.navigate('NodeMap')}
         />
         {tracker && (

@@ -1,30 +1,16 @@
 import { View } from 'react-native'
 
-import { useTranslation } from 'react-i18next'
-
-import { openNavigation } from '../../../tools/externalLinks'
-import { Button, ButtonRow, usePlatform, useSingleFlight, useStyles } from '../../../ui'
+import { ButtonRow, useStyles } from '../../../ui'
+import { NavigateButton } from '../../../ui/map/panel'
 import { ReplyButton } from './ReplyButton'
 
 export function AlertActions({ alert, name, position }) {
-  const { t } = useTranslation()
-  const platform = usePlatform()
   const styles = useStyles(createStyles)
-  const [navigate] = useSingleFlight(() => openNavigation(platform, position, name), {
-    errorMessage: t('sos:errors.noNavigationApp')
-  })
 
   return (
     <View style={styles.actions}>
       <ButtonRow>
-        {position && (
-          <Button
-            variant="tonal"
-            icon="navigation-variant-outline"
-            label={t('sos:incoming.navigate')}
-            onPress={navigate}
-          />
-        )}
+        {position && <NavigateButton position={position} name={name} size="large" />}
         <ReplyButton alert={alert} name={name} quickKey="on_my_way" variant="filled" />
       </ButtonRow>
       <ReplyButton alert={alert} name={name} quickKey="called_112" variant="outlined" />

@@ -12,7 +12,7 @@ import {
   useOwnLocation,
   useRelativePosition
 } from '../../../ui/sos'
-import { BearingArrow } from './BearingArrow'
+import { CompassRose } from './CompassRose'
 
 const MARKER_ID = 'sos'
 const CARD_OVERLAP = 20
@@ -39,13 +39,13 @@ export function AlertPosition({ position, name, now, isOld, isBelowHeading }) {
       <Card style={styles.card}>
         {relativePosition ? (
           <View accessible style={styles.direction}>
-            <BearingArrow degrees={relativePosition.bearingDegrees} />
+            <CompassRose bearingDegrees={relativePosition.bearingDegrees} />
             <View style={styles.texts}>
               <Text variant={isCompact ? 'titleSmall' : 'titleLarge'} face="slabBold">
                 {relativePosition.label}
               </Text>
               <Text variant={isCompact ? 'bodySmall' : 'bodyMedium'} color="onSurfaceVariant">
-                {t('sos:incoming.bearing', { degrees: Math.round(relativePosition.bearingDegrees) % 360 })}
+                {t('maps:position.bearing', { degrees: Math.round(relativePosition.bearingDegrees) % 360 })}
               </Text>
             </View>
           </View>

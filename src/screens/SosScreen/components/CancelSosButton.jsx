@@ -10,7 +10,7 @@ export function CancelSosButton() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [isConfirming, setIsConfirming] = useState(false)
-  const [sendCancel] = useSingleFlight(() => dispatch(cancelSos()), { errorMessage: t('sos:errors.notSaved') })
+  const [sendCancel] = useSingleFlight(() => dispatch(cancelSos()))
 
   return (
     <>

@@ -18,10 +18,10 @@ export function CancelledSos({ session, onRestart }) {
   const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
   const hasContacts = useSelector(selectContacts).length > 0
-  const cancel = useSelector((state) => selectOwnSosAlert(state, session)?.cancel)
+  const cancelMessage = useSelector((state) => selectOwnSosAlert(state, session)?.cancel)
   const isAnyonePending = useSelector((state) => {
-    if (!cancel) return false
-    const { reachedCount, totalCount } = selectReach(state, cancel)
+    if (!cancelMessage) return false
+    const { reachedCount, totalCount } = selectReach(state, cancelMessage)
     return reachedCount < totalCount
   })
 
@@ -41,12 +41,12 @@ export function CancelledSos({ session, onRestart }) {
           <Text color="onAppBarVariant">{t('sos:cancelled.detail')}</Text>
         </View>
       </SosHero>
-      {cancel && (
+      {cancelMessage && (
         <View style={styles.reach}>
           <Text role="heading" variant="titleSmall" style={styles.reachTitle}>
             {t('sos:cancelled.reachTitle')}
           </Text>
-          <ReachCard message={cancel} />
+          <ReachCard message={cancelMessage} />
         </View>
       )}
       {isAnyonePending && (

@@ -20,7 +20,7 @@ export function IdleSos({ group }) {
   const isCompact = useIsCompact()
   const { internet, radio } = useSelector((state) => selectGroupConnectivity(state, group.id))
   const hasMembers = useSelector((state) => selectMembers(state, group.id).length > 0)
-  const [sendSos] = useSingleFlight(() => dispatch(startSos(group.id)), { errorMessage: t('sos:errors.notSaved') })
+  const [sendSos] = useSingleFlight(() => dispatch(startSos(group.id)))
 
   // On a small screen the position follows the SOS button, which must be in reach without scrolling.
   const isPositionFirst = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT && !isCompact

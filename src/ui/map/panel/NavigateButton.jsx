@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next'
 import { Button, usePlatform, useSingleFlight } from '../..'
 import { openNavigation } from '../../../tools/externalLinks'
 
-export function NavigateButton({ position, name }) {
+export function NavigateButton({ position, name, size = 'medium' }) {
   const { t } = useTranslation()
   const platform = usePlatform()
-  const [navigate] = useSingleFlight(() => openNavigation(platform, position, name), {
+  const [startNavigation] = useSingleFlight(() => openNavigation(platform, position, name), {
     errorMessage: t('sos:errors.noNavigationApp')
   })
 
   return (
     <Button
       variant="tonal"
-      size="medium"
+      size={size}
       icon="navigation-variant-outline"
       label={t('maps:position.navigate')}
-      onPress={navigate}
+      onPress={startNavigation}
     />
   )
 }

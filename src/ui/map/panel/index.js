@@ -1,7 +1,6 @@
 export { BearingArrow } from './BearingArrow'
 export { MapWithPanel } from './MapWithPanel'
 export { NavigateButton } from './NavigateButton'
-export { compareByDistance, getOffset } from './offsets'
 export { OwnLocationNote } from './OwnLocationNote'
 export { PanelDetails } from './PanelDetails'
 export { PanelHeader } from './PanelHeader'

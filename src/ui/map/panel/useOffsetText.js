@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { useFormat } from '../..'
 import { getCompassPoint } from '../../../tools/geometry'
+import { useFormat } from '../../hooks/useFormat'
 
 /** "640 m north-east", or null without an offset. */
 export function useOffsetText(offset) {
@@ -9,7 +9,7 @@ export function useOffsetText(offset) {
   const { formatCompassPoint, formatDistance } = useFormat()
   if (!offset) return null
 
-  return t('sos:incoming.distance', {
+  return t('maps:position.offset', {
     distance: formatDistance(offset.distanceMeters),
     direction: formatCompassPoint(getCompassPoint(offset.bearingDegrees))
   })

@@ -10,7 +10,7 @@ const CENTER = SIZE / 2
 const ARROW_PATH = 'M29 12 L40 43 L29 36 L18 43 Z'
 
 /** A north-up compass rose. It does not follow the way the phone is held. */
-export function BearingArrow({ degrees }) {
+export function CompassRose({ bearingDegrees }) {
   const { t } = useTranslation()
   const { colors } = useAppTheme()
   const styles = useStyles(createStyles)
@@ -19,7 +19,7 @@ export function BearingArrow({ degrees }) {
     <View aria-hidden style={styles.compass}>
       <Svg width={SIZE} height={SIZE}>
         <Circle cx={CENTER} cy={CENTER} r={CENTER - 1} fill="none" stroke={colors.outlineVariant} strokeWidth={2} />
-        <Path d={ARROW_PATH} fill={colors.sosText} transform={`rotate(${degrees} ${CENTER} ${CENTER})`} />
+        <Path d={ARROW_PATH} fill={colors.sosText} transform={`rotate(${bearingDegrees} ${CENTER} ${CENTER})`} />
       </Svg>
       <Text variant="labelSmall" face="bold" maxFontSizeMultiplier={1} style={styles.north}>
         {t('sos:hemisphere.n')}
