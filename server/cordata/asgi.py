@@ -1,3 +1,4 @@
+import gc
 import os
 
 from a2wsgi import WSGIMiddleware
@@ -23,3 +24,7 @@ application = ProtocolTypeRouter(
         "lifespan": handle_lifespan,
     }
 )
+
+# An ORM query allocates hundreds of short-lived objects, so the default threshold of 700 runs the
+# cycle collector every few queries.
+gc.set_threshold(20_000)
