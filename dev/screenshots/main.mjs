@@ -12,6 +12,8 @@ import { VARIANTS } from './variants.mjs'
 const GALLERY_DIRECTORY = fileURLToPath(new URL('../../gallery', import.meta.url))
 const sceneFiles = await fs.readdir(new URL('scenes', import.meta.url), { withFileTypes: true })
 const allTopics = sceneFiles.filter((entry) => entry.isFile()).map(({ name }) => path.parse(name).name)
+const resources = await fs.readdir(new URL('../../src/i18n/resources', import.meta.url), { withFileTypes: true })
+const allLanguages = resources.filter((entry) => entry.isDirectory()).map(({ name }) => name)
 
 const { values: filters } = parseArgs({
   options: {
@@ -23,7 +25,7 @@ const { values: filters } = parseArgs({
 })
 
 function checkNames(option, knownNames) {
-  const unknownName = filters[option].find((name) => !knownNames.includes(name))
+  const unknownName = [filters[option] ?? []].flat().find((name) => !knownNames.includes(name))
   if (unknownName === undefined) return
   console.error(`Unknown --${option} ${unknownName}. Expected one of: ${knownNames.join(', ')}.`)
   process.exit(1)
@@ -55,6 +57,7 @@ async function renderTopic({ browser, metroOrigin, topic }) {
 
 checkNames('topic', allTopics)
 checkNames('variant', Object.keys(VARIANTS))
+checkNames('language', allLanguages)
 await fs.mkdir(GALLERY_DIRECTORY, { recursive: true })
 
 const browser = await launchChromium()

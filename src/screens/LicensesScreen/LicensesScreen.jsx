@@ -4,8 +4,9 @@ import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { AppHeader, Divider, ListRow, Screen } from '../../ui'
+import { AppHeader, Divider, Screen } from '../../ui'
 import { LicenseSheet } from './components/LicenseSheet'
+import { WorkRow } from './components/WorkRow'
 // Written by `npm run licenses`.
 import licenses from './licenses.json'
 
@@ -23,9 +24,7 @@ export function LicensesScreen() {
     >
       <FlashList
         data={licenses.works}
-        renderItem={({ item }) => (
-          <ListRow title={item.name} description={item.license} onPress={() => setSelectedWork(item)} />
-        )}
+        renderItem={({ item }) => <WorkRow work={item} onPress={() => setSelectedWork(item)} />}
         ItemSeparatorComponent={RowDivider}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
