@@ -69,3 +69,7 @@ def test_an_after_sequence_beyond_64_bits_is_refused_by_name(member_client, grou
     response = member_client.get(group.events_path, {"afterSequence": 2**64})
 
     assert (response.status_code, response.json()["field"]) == (400, "afterSequence")
+
+
+def test_a_page_must_not_be_cached(member_client, group):
+    assert member_client.get(group.events_path)["Cache-Control"] == "no-store"
