@@ -46,6 +46,19 @@ describe("Android's listening service", () => {
     expect(getServices().listening).toBeNull()
   })
 
+  it('runs until an SOS cancel is sent, even when switched off', async () => {
+    await dispatch(setListeningEnabled(false))
+    await dispatch(startSos(groupId))
+    phone.setInternet(false)
+    await dispatch(cancelSos())
+    expect(getServices().listening).not.toBeNull()
+
+    phone.setInternet(true)
+    await world.clock.advance(SECOND_MS)
+
+    expect(getServices().listening).toBeNull()
+  })
+
   it('stays off after a restart', async () => {
     await dispatch(setListeningEnabled(false))
 

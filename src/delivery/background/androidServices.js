@@ -1,7 +1,7 @@
 import { selectIsForeground } from '../../store/app'
 import { syncRequested } from '../../store/connectivity'
 import { selectIsSharingPosition } from '../../store/positionSharing'
-import { selectSosSession } from '../../store/sos'
+import { selectHasQueuedSosCancel, selectSosSession } from '../../store/sos'
 import { selectNeedsPhonePosition } from '../../store/tracker'
 import { watchSelector } from '../watchSelector'
 import { selectShouldListen } from './selectShouldListen'
@@ -54,7 +54,8 @@ export function startAndroidServices(context) {
   const selectInputs = (state) => ({
     isForeground: selectIsForeground(state),
     isSosActive: selectSosSession(state) !== null,
-    shouldListen: selectShouldListen(state, 'android'),
+    // Without a service a hidden app has no timers, and could not retry the cancel.
+    shouldListen: selectShouldListen(state, 'android') || selectHasQueuedSosCancel(state),
     isSharingPosition: selectIsSharingPosition(state),
     needsPhonePosition: selectNeedsPhonePosition(state)
   })

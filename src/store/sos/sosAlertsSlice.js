@@ -60,3 +60,6 @@ export const selectIncomingSosAlerts = createSelector(
       }))
       .sort((first, second) => second.startedAt - first.startedAt)
 )
+
+export const selectHasQueuedSosCancel = (state) =>
+  Object.values(state.sosAlerts.alertsByGroup).some((alerts) => alerts.some(({ cancel }) => cancel?.state === 'queued'))
