@@ -6,7 +6,7 @@ const DEVICE_ID = 'C3:A1:7B:2E:00:01'
 
 const createNativeError = (codes) => new Error(JSON.stringify(codes))
 
-/** The adapter on ble-plx's real JavaScript, over a stand-in for its native module. */
+/** The adapter on ble-plx's real JavaScript, over a fake for its native module. */
 function createAdapter(os, overrides = {}) {
   const nativeModule = {
     createClient: jest.fn(),

@@ -1,6 +1,6 @@
 /**
  * Loads a fresh React Native that reports `os` and has `nativeModules`. A library that is required
- * afterwards runs its real JavaScript on those stand-ins.
+ * afterwards runs its real JavaScript on those fakes.
  */
 export function loadOnSystem(os, nativeModules = {}) {
   jest.resetModules()

@@ -7,7 +7,7 @@ const INVITE_LINK = 'https://cordata.example/join#abc'
 
 let mockSession
 
-// The JavaScript of VisionCamera and its barcode scanner runs for real, on stand-ins for their native objects.
+// The JavaScript of VisionCamera and its barcode scanner runs for real, on fakes for their native objects.
 jest.mock('react-native-nitro-modules', () => {
   const hybridObjects = {
     CameraFactory: {

@@ -5,7 +5,7 @@ import { createFakeSecureStorage } from '../../../dev/fakes/secureStorage'
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'))
 
-// The keychain's JavaScript runs for real, on this stand-in for its native module.
+// The keychain's JavaScript runs for real, on this fake for its native module.
 const keychain = { items: new Map(), isReadable: true }
 NativeModules.RNKeychainManager = {
   async setGenericPasswordForOptions(options, username, password) {
