@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native'
-
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { selectAreNodesLoaded, selectNodes } from '../../store/nodes'
 import { selectTracker } from '../../store/tracker'
-import { AppHeader, Button, EmptyState, Illustration, Screen } from '../../ui'
-
+import { AppHeader, Button, EmptyState, Screen } from '../../ui'
 import { NodeBrowser } from './components/NodeBrowser'
 import { NodeMapSubtitle } from './components/NodeMapSubtitle'
 
@@ -23,11 +20,11 @@ export function NodeMapScreen({ navigation }) {
         padded={false}
         footer={<Button label={t('maps:nodes.noTracker.pair')} onPress={() => navigation.navigate('TrackerPairing')} />}
       >
-        <Illustration name="tracker" />
         <EmptyState
+          icon="radio-handheld"
+          tone="radio"
           title={t('maps:nodes.noTracker.title')}
           message={t('maps:nodes.noTracker.message')}
-          style={styles.message}
         />
       </Screen>
     )
@@ -43,5 +40,3 @@ export function NodeMapScreen({ navigation }) {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({ message: { flexGrow: 0 } })

@@ -24,10 +24,10 @@ export function ReadinessScreen() {
   const checks = useSelector(selectReadinessChecks)
   const [hasReadError, setHasReadError] = useState(false)
 
-  const refresh = useCallback(() => dispatch(refreshReadiness()).catch(() => setHasReadError(true)), [dispatch])
+  const refreshChecks = useCallback(() => dispatch(refreshReadiness()).catch(() => setHasReadError(true)), [dispatch])
   useEffect(() => {
-    refresh()
-  }, [refresh])
+    refreshChecks()
+  }, [refreshChecks])
 
   const header = <AppHeader title={t('alerts:readiness.title')} />
   if (!checks) {
@@ -40,10 +40,12 @@ export function ReadinessScreen() {
             title={t('alerts:readiness.error.title')}
             message={t('alerts:readiness.error.message')}
           >
-            <Button label={t('common:actions.retry')} onPress={refresh} />
+            <Button label={t('common:actions.retry')} onPress={refreshChecks} />
           </EmptyState>
         ) : (
-          <Spinner size={40} />
+          <EmptyState icon="shield-search" title={t('alerts:readiness.checking')}>
+            <Spinner size={32} />
+          </EmptyState>
         )}
       </Screen>
     )

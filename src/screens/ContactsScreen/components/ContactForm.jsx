@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react'
+import { View } from 'react-native'
 
 import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -11,11 +12,15 @@ import {
   AppHeader,
   Button,
   DiscardDialog,
+  EmblemCard,
+  IconTile,
+  InfoNote,
   Screen,
   TextField,
   useBackHandler,
   usePlatform,
-  useSingleFlight
+  useSingleFlight,
+  useStyles
 } from '../../../ui'
 import { PhonePreview } from './PhonePreview'
 import { RemoveContactButton } from './RemoveContactButton'
@@ -25,6 +30,7 @@ export function ContactForm({ contact, onClose }) {
   const { id } = contact
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const styles = useStyles(createStyles)
   const { locale } = usePlatform()
   const phoneInputRef = useRef(null)
   const initialPhone = id ? formatPhoneNumber(contact.phone) : ''
@@ -52,38 +58,44 @@ export function ContactForm({ contact, onClose }) {
 
   return (
     <Screen
+      padded={false}
       header={<AppHeader title={id ? t('sos:contacts.editTitle') : t('sos:contacts.newTitle')} onBack={handleBack} />}
       footer={<Button icon="check" label={t('sos:contacts.save')} isLoading={isSaving} onPress={submitContact} />}
     >
-      <TextField
-        label={t('sos:contacts.name')}
-        icon="account-outline"
-        value={name}
-        onChangeText={setName}
-        error={nameError ? t(`sos:contacts.nameError.${nameError}`, { max: MAX_DISPLAY_NAME_LENGTH }) : undefined}
-        maxCharacterCount={MAX_DISPLAY_NAME_LENGTH}
-        autoFocus={!id}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => phoneInputRef.current.focus()}
-      />
-      <TextField
-        ref={phoneInputRef}
-        label={t('sos:contacts.phone')}
-        icon="phone-outline"
-        value={phone}
-        onChangeText={setPhone}
-        error={phoneError ? t(`sos:contacts.phoneError.${phoneError}`) : undefined}
-        hint={result.phone.value ? undefined : t('sos:contacts.phoneHint')}
-        inputMode="tel"
-        autoComplete="off"
-        returnKeyType="done"
-        onSubmitEditing={submitContact}
-      />
-      {result.phone.value && !phoneError && <PhonePreview phone={result.phone.value} />}
-      {id && <RemoveContactButton contact={contact} onRemoved={onClose} />}
+      <EmblemCard renderEmblem={(size) => <IconTile icon="card-account-phone-outline" size={size} />}>
+        <TextField
+          label={t('sos:contacts.name')}
+          icon="account-outline"
+          value={name}
+          onChangeText={setName}
+          error={nameError ? t(`sos:contacts.nameError.${nameError}`, { max: MAX_DISPLAY_NAME_LENGTH }) : undefined}
+          maxCharacterCount={MAX_DISPLAY_NAME_LENGTH}
+          autoFocus={!id}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => phoneInputRef.current.focus()}
+        />
+        <TextField
+          ref={phoneInputRef}
+          label={t('sos:contacts.phone')}
+          icon="phone-outline"
+          value={phone}
+          onChangeText={setPhone}
+          error={phoneError ? t(`sos:contacts.phoneError.${phoneError}`) : undefined}
+          hint={result.phone.value ? undefined : t('sos:contacts.phoneHint')}
+          inputMode="tel"
+          autoComplete="off"
+          returnKeyType="done"
+          onSubmitEditing={submitContact}
+        />
+      </EmblemCard>
+      <View style={styles.notes}>
+        {result.phone.value && !phoneError && <PhonePreview phone={result.phone.value} />}
+        <InfoNote icon="lock-outline">{t('sos:contacts.privacy')}</InfoNote>
+        {id && <RemoveContactButton contact={contact} onRemoved={onClose} />}
+      </View>
       <DiscardDialog
         visible={isConfirmingDiscard}
         onDiscard={onClose}
@@ -92,3 +104,7 @@ export function ContactForm({ contact, onClose }) {
     </Screen>
   )
 }
+
+const createStyles = ({ spacing }) => ({
+  notes: { gap: spacing(2), paddingHorizontal: 16 }
+})
