@@ -7,12 +7,12 @@ import { Illustration } from './Illustration'
 import { Text } from './Text'
 
 /** Shows an `illustration`, or an `icon` in front of a small landscape. */
-export function EmptyState({ illustration, icon, tone, title, message, style, children }) {
+export function EmptyState({ illustration, icon, tone, title, message, children }) {
   const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={isCompact ? styles.compactPicture : styles.picture}>
         {illustration && <Illustration name={illustration} width={isCompact ? 112 : 280} />}
         {icon && !isCompact && <Illustration name="landscape" width={220} style={styles.landscape} />}
