@@ -85,7 +85,7 @@ export function Overlay({ visible, onDismiss, label, slideDistance, containerSty
             </Animated.View>
             <Animated.View
               role="dialog"
-              aria-modal
+              accessibilityViewIsModal
               aria-label={label}
               onAccessibilityEscape={onDismiss}
               style={[contentStyle, transitionStyle]}

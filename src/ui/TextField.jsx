@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native'
 
 import { useAppTheme, useStyles } from '../styles'
 import { countCharacters } from '../tools/text'
+import { useAnnouncement } from './hooks/useAnnouncement'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
@@ -24,6 +25,7 @@ export function TextField({
   const styles = useStyles(createStyles)
   const [isFocused, setIsFocused] = useState(false)
   const characterCount = maxCharacterCount ? countCharacters(value.trim()) : 0
+  useAnnouncement(error)
 
   function handleFocus(event) {
     setIsFocused(true)
@@ -62,7 +64,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
+        <View accessible role="alert" style={styles.error}>
           <Icon name="alert-circle" size={20} color="error" />
           <Text variant="labelMedium" color="error" style={styles.errorText}>
             {error}

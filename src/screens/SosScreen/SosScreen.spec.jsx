@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native'
+
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 
@@ -6,7 +8,7 @@ import { createSosGroup } from '../../../test/support/sos'
 import { saveContact } from '../../store/contacts'
 import { createGroup } from '../../store/groups'
 import { sendQuickMessage, sendText } from '../../store/outbox'
-import { selectSosSession } from '../../store/sos'
+import { selectSosSession, startSos } from '../../store/sos'
 import { MINUTE_MS, SECOND_MS } from '../../tools/durations'
 
 /** Shows Anna's SOS screen after `prepare`. */
@@ -18,6 +20,27 @@ async function showSosScreen(prepare = () => {}, phoneOptions = { anna: {}, brun
 }
 
 const raiseOwnSos = ({ anna, raiseSos }) => raiseSos(anna)
+
+describe('with a screen reader', () => {
+  const listAnnouncements = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat()
+
+  beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear())
+
+  it('announces the active SOS and whom it has reached', async () => {
+    await showSosScreen(raiseOwnSos)
+
+    expect(listAnnouncements().at(-1)).toBe('SOS is active. Reached 2 of 2')
+  })
+
+  it("announces another member's SOS once, although every stacked screen has the banner", async () => {
+    const { world, bruno, groupId } = await showSosScreen()
+
+    await world.run(() => bruno.dispatch(startSos(groupId)))
+    await world.advance(SECOND_MS)
+
+    expect(listAnnouncements()).toEqual(['SOS from Bruno'])
+  })
+})
 
 describe('idle', () => {
   it('opens the dialler with 112', async () => {

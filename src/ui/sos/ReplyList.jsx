@@ -10,7 +10,7 @@ export function ReplyList({ alert }) {
   if (alert.replies.length === 0) return null
 
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <SectionHeading>{t('sos:replies.heading')}</SectionHeading>
       {alert.replies.map((reply) => (
         <ReplyRow key={reply.id} alert={alert} reply={reply} />

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Icon, MemberAvatar, Strong, Text, useFormat, useStyles } from '..'
+import { Icon, MemberAvatar, Strong, Text, useAnnouncement, useFormat, useStyles } from '..'
 import { describeMessage } from '../../i18n'
 import { QUICK_MESSAGE_ICONS } from '../../protocol/quickMessages'
 import { getReplyStatus } from './getReplyStatus'
@@ -15,6 +15,7 @@ export function ReplyRow({ alert, reply }) {
   const senderName = useMemberName(alert.groupId, reply.senderId)
   const authorName = useMemberName(alert.groupId, alert.memberId)
   const status = getReplyStatus(t, { alert, reply, authorName })
+  useAnnouncement(!reply.isOwn && `${senderName}: ${describeMessage(t, reply)}`)
 
   return (
     <View accessible style={styles.row}>

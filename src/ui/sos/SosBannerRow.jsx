@@ -2,19 +2,19 @@ import { View } from 'react-native'
 
 import { useTranslation } from 'react-i18next'
 
-import { Icon, MAX_BAR_FONT_SCALE, Text, Touchable, useIsCompact, useStyles } from '..'
+import { Icon, MAX_BAR_FONT_SCALE, Text, Touchable, useAnnouncement, useIsCompact, useStyles } from '..'
 
 export function SosBannerRow({ title, detail, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const isCompact = useIsCompact()
+  useAnnouncement(title)
 
   return (
     <Touchable label={`${title}. ${detail}`} onPress={onPress} style={[styles.row, isCompact && styles.compactRow]}>
       {!isCompact && <Icon name="alert-octagon" size={32} color="onSos" />}
       <View style={styles.texts}>
         <Text
-          aria-live="assertive"
           variant={isCompact ? 'titleSmall' : 'titleLarge'}
           face="slabBold"
           color="onSos"

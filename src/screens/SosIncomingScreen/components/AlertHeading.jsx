@@ -3,7 +3,17 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 
 import { SECOND_MS } from '../../../tools/durations'
-import { Icon, MemberAvatar, ROUTE_ICONS, Text, useFormat, useIsCompact, useNow, useStyles } from '../../../ui'
+import {
+  Icon,
+  MemberAvatar,
+  ROUTE_ICONS,
+  Text,
+  useAnnouncement,
+  useFormat,
+  useIsCompact,
+  useNow,
+  useStyles
+} from '../../../ui'
 import { SosHero } from '../../../ui/sos'
 
 const MAX_LARGE_TITLE_LENGTH = 20
@@ -17,6 +27,7 @@ export function AlertHeading({ alert, name, title, routes, sentAt }) {
   const isCompact = useIsCompact()
   const isLong = title.length > MAX_LARGE_TITLE_LENGTH
   const via = routes.length > 1 ? 'both' : routes[0]
+  useAnnouncement(title)
 
   return (
     <SosHero isActive={!alert.isCancelled}>
@@ -28,7 +39,6 @@ export function AlertHeading({ alert, name, title, routes, sentAt }) {
       <View style={styles.texts}>
         <Text
           role="heading"
-          aria-live="polite"
           variant={isCompact || isLong ? 'titleLarge' : 'headlineMedium'}
           face="slabBold"
           color="onSos"

@@ -20,12 +20,7 @@ export function ActiveSosStatus({ session, alert, connectivity }) {
   return (
     <SosHero isActive>
       <View style={styles.texts}>
-        <Text
-          role="heading"
-          aria-live="assertive"
-          variant={isCompact ? 'headlineSmall' : 'headlineMedium'}
-          color="onSos"
-        >
+        <Text role="heading" variant={isCompact ? 'headlineSmall' : 'headlineMedium'} color="onSos">
           {t('sos:active.heading')}
         </Text>
         <Text color="onSos">

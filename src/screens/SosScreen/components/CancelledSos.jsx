@@ -30,12 +30,7 @@ export function CancelledSos({ session, onRestart }) {
       <SosHero>
         {!isCompact && <Icon name="check-circle-outline" size={56} color="onAppBar" />}
         <View style={styles.texts}>
-          <Text
-            role="heading"
-            aria-live="polite"
-            variant={isCompact ? 'headlineSmall' : 'headlineMedium'}
-            color="onAppBar"
-          >
+          <Text role="heading" variant={isCompact ? 'headlineSmall' : 'headlineMedium'} color="onAppBar">
             {t('sos:cancelled.heading')}
           </Text>
           <Text color="onAppBarVariant">{t('sos:cancelled.detail')}</Text>

@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux'
 import { getMemberName } from '../../../i18n'
 import { getReach } from '../../../protocol/reach'
 import { selectAllMembers } from '../../../store/members'
-import { Button, Card, SectionHeading, Text, useIsCompact, useStyles } from '../../../ui'
+import { Button, Card, SectionHeading, Text, useAnnouncement, useIsCompact, useStyles } from '../../../ui'
 import { describeReach } from '../../../ui/sos'
 import { ReachMember } from './ReachMember'
 
@@ -22,6 +22,8 @@ export function ReachCard({ message }) {
   const members = useSelector((state) => selectAllMembers(state, message.groupId))
   const reach = getReach(message, members)
   const { reached, pending, unconfirmable } = reach
+  const heading = message.kind === 'sos' ? t('sos:active.heading') : t('sos:cancelled.heading')
+  useAnnouncement(`${heading}. ${describeReach(t, reach)}`)
 
   const entries = [...reached, ...pending.map((member) => ({ member, receipt: null }))]
   const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT * columnCount)
@@ -37,7 +39,7 @@ export function ReachCard({ message }) {
 
   return (
     <Card style={styles.card}>
-      <View aria-live="polite">
+      <View>
         {reached.length > 0 ? (
           <SectionHeading accessory={pendingSummary}>{describeReach(t, reach)}</SectionHeading>
         ) : (
