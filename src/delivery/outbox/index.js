@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS } from '../../tools/durations'
 import { createTask } from '../../tools/task'
 import { createTimer } from '../../tools/timer'
 
-export const MAX_QUEUED_DURATION_MS = DAY_MS
+const MAX_QUEUED_DURATION_MS = DAY_MS
 
 // A timer does not count the time in which the phone sleeps.
 const MAX_CHECK_INTERVAL_MS = HOUR_MS
