@@ -147,3 +147,18 @@ describe('with the airtime budget spent', () => {
     expect(mesh.transmissions.filter(({ port }) => port === 'text')).toEqual([])
   })
 })
+
+test("a forwarded SOS does not wait for the backoff of the forwarder's failed upload", async () => {
+  const { clock, phones, groupId } = await createGroupWorld([RADIO_ONLY, BOTH_ROUTES, ONLINE])
+  const [anna, bruno, carla] = phones
+  const { fetch } = bruno.platform.network
+  bruno.platform.network.fetch = async () => Response.json({}, { status: 503, headers: { 'Retry-After': '600' } })
+  await bruno.dispatch(sendText(groupId, 'Refused'))
+  await clock.advance(MINUTE_MS)
+  bruno.platform.network.fetch = fetch
+
+  await anna.dispatch(startSos(groupId))
+  await clock.advance(10 * SECOND_MS)
+
+  expect((await carla.readMessages(groupId)).map(({ kind }) => kind)).toContain('sos')
+})

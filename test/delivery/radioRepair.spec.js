@@ -9,6 +9,7 @@ import {
   OFFLINE,
   ONLINE,
   RADIO_ONLY,
+  readLastMessage,
   readLastReach
 } from '../support/groups'
 
@@ -76,4 +77,19 @@ test('a departure that no node hears does not count as telling the group', async
   mesh.setInRange(phones[0].tracker, false)
 
   expect(await clock.runUntil(phones[0].dispatch(leaveGroup(groupId)))).toEqual({ isGroupInformed: false })
+})
+
+test('a failed message becomes sent when a member proves to have it', async () => {
+  const { clock, mesh, phones, groupId } = await createGroupWorld([RADIO_ONLY, RADIO_ONLY])
+  const [anna] = phones
+  mesh.setLossRule((transmission, receiver) => receiver === anna.tracker)
+  await anna.dispatch(sendText(groupId, 'Unconfirmed'))
+  await clock.advance(MINUTE_MS)
+  anna.setClockOffset(DAY_MS)
+  await clock.runUntil(async () => (await readLastMessage(anna, groupId)).state === 'failed', 2 * HOUR_MS)
+
+  mesh.setLossRule(null)
+  await clock.advance(40 * MINUTE_MS)
+
+  expect((await readLastMessage(anna, groupId)).state).toBe('sent')
 })

@@ -154,3 +154,22 @@ describe('on a link that needs 100 seconds for a page', () => {
     expect(bruno.select(selectIncomingSosAlerts)).toHaveLength(1)
   })
 })
+
+test.each([
+  [10, 1],
+  [120, 0]
+])('joining %d minutes after the last alert of an SOS raises %d alarms', async (minutes, expectedAlarmCount) => {
+  const { world, clock, phones, groupId } = await createGroupWorld([ONLINE])
+  const [anna] = phones
+  await anna.dispatch(startSos(groupId))
+  await clock.advance(SECOND_MS)
+  anna.setInternet(false)
+  await clock.advance(minutes * MINUTE_MS)
+  const carla = await world.addPhone({ name: 'Carla' })
+
+  await world.invite(groupId, anna, carla)
+  await clock.advance(SECOND_MS)
+
+  expect(carla.select(selectIncomingSosAlerts)).toHaveLength(1)
+  expect(carla.platform.notifications.history).toHaveLength(expectedAlarmCount)
+})
