@@ -6,7 +6,7 @@ import { getReach, isAddressee } from './reach'
 
 // An own message goes out on both routes. Only a radio copy that had to wait longer than this can be dropped.
 const IMMEDIATE_COPY_MS = 10 * SECOND_MS
-// Later than this, a text-port copy would show a companion old news as new. Members get it by sync.
+// Later than this, a text-port copy would look current to a companion. Members get it by sync.
 export const MAX_TEXT_COPY_AGE_MS = HOUR_MS
 
 export const hasTracker = (member) => member.source === 'app' && member.nodeNumber !== null

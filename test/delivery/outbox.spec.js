@@ -125,7 +125,7 @@ test("a captive portal's 200 response does not mark a message as sent", async ()
   expect(await readState(anna, groupId)).toBe('queued')
 })
 
-test('a refused message stays queued without holding up the next one', async () => {
+test('a refused message stays queued without blocking the next one', async () => {
   const { clock, anna, groupId, id } = await createQueuedMessage()
   await anna.dispatch(sendText(groupId, 'Next'))
   interceptUploads(anna, async (request) => (await request.json()).id === id && Response.json({}, { status: 400 }))

@@ -104,7 +104,7 @@ export function createUploader({ platform, store, api, keyring, database }) {
         else skippedKeys.push(upload.key)
       } catch (error) {
         if (error instanceof ApiError && !error.isRefusal) throw error
-        // An upload that is refused or cannot be recorded stays queued without holding up the others.
+        // An upload that is refused or cannot be recorded stays queued without blocking the others.
         skippedKeys.push(upload.key)
         lastError = error
       }

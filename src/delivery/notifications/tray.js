@@ -7,7 +7,7 @@ export const getMessagePrefix = (groupId) => `${MESSAGE_PREFIX}${groupId}:`
 
 /**
  * The system's notification tray. Calls run one after another, so a cancel never overtakes the
- * notification that it removes, and a failed call does not hold up those behind it.
+ * notification that it removes, and a failed call does not block later ones.
  */
 export function createTray(notifications) {
   // Oldest first. It may name notifications that the user has dismissed; cancelling those does nothing.

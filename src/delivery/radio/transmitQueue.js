@@ -88,7 +88,7 @@ export function createTransmitQueue({ platform: { clock }, store, keyring, meshL
     try {
       await transmit(job)
     } catch (error) {
-      // A refusal concerns every job. A storage failure concerns this one, and must not hold up an unsaved SOS.
+      // A refusal concerns every job. A storage failure concerns this one, and must not block an unsaved SOS.
       if (error.reason) throw error
       console.warn(`Radio job ${job.key} failed:`, error)
       if (jobs.get(job.key) === job) job.timer.start(STORAGE_RETRY_MS)

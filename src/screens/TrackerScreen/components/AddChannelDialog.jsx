@@ -8,7 +8,7 @@ import { BottomSheet, ConfirmDialog, ListRow, SettingsSection, Text } from '../.
 import { describeChannel } from '../../../ui/tracker'
 import { useTrackerWrite } from '../useTrackerWrite'
 
-/** Confirms a group's channel. When no slot is free, it first asks which channel to give up. */
+/** Confirms a group's channel. When no slot is free, it first asks which channel to replace. */
 export function AddChannelDialog({ group, onDismiss }) {
   const { t } = useTranslation()
   const channels = useSelector(selectTrackerChannels)
